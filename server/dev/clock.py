@@ -1,0 +1,21 @@
+"""A clock that the development controls can move."""
+
+from datetime import datetime, timedelta
+
+from seaward.services import get_system_time
+
+
+class OffsetClock:
+    """Runs at normal speed from the time it was last set to."""
+
+    def __init__(self) -> None:
+        self._offset = timedelta()
+
+    def __call__(self) -> datetime:
+        return get_system_time() + self._offset
+
+    def set_time(self, now: datetime) -> None:
+        self._offset = now - get_system_time()
+
+    def reset(self) -> None:
+        self._offset = timedelta()

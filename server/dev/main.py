@@ -1,0 +1,31 @@
+"""The production application with development stand-ins and controls."""
+
+import httpx
+from fastapi import FastAPI
+from starlette.middleware.cors import CORSMiddleware
+
+from dev.clock import OffsetClock
+from dev.controls import create_dev_router
+from dev.mailbox import ConsoleMailbox
+from seaward.main import create_app
+from seaward.services import Services
+from seaward.settings import Settings
+
+
+def create_dev_app(settings: Settings, use_real_providers: bool) -> FastAPI:
+    clock = OffsetClock()
+    mailbox = ConsoleMailbox()
+    if use_real_providers:
+        app = create_app(settings, Services(httpx.AsyncHTTPTransport(), clock, mailbox))
+    else:
+        transport = httpx.MockTransport(lambda _request: httpx.Response(503))
+        app = create_app(settings, Services(transport, clock, mailbox))
+    app.include_router(create_dev_router(clock, mailbox))
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=["*"],
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["*"],
+    )
+    return app

@@ -1,0 +1,62 @@
+"""The `seaward` command."""
+
+import argparse
+import json
+import sys
+from typing import TypeVar
+
+import uvicorn
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+
+from seaward.database import migrate_database
+from seaward.main import create_api
+from seaward.settings import DatabaseSettings, Settings
+
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+
+
+def load_settings_or_exit(settings_type: type[SettingsT]) -> SettingsT:
+    try:
+        return settings_type()
+    except ValidationError as error:
+        causes = [f"{str(cause['loc'][0]).upper()}: {cause['msg']}" for cause in error.errors()]
+        sys.exit(f"Invalid settings. {'; '.join(causes)}.")
+
+
+def run_server(arguments: argparse.Namespace) -> None:
+    load_settings_or_exit(Settings)
+    uvicorn.run(
+        "seaward.main:create_production_app",
+        factory=True,
+        host=arguments.host,
+        port=arguments.port,
+        workers=arguments.workers,
+    )
+
+
+def run_migrations(_arguments: argparse.Namespace) -> None:
+    try:
+        migrate_database(load_settings_or_exit(DatabaseSettings).database_url)
+    except OperationalError as error:
+        sys.exit(f"Cannot migrate the database at DATABASE_URL: {error.orig}")
+
+
+def print_openapi(_arguments: argparse.Namespace) -> None:
+    print(json.dumps(create_api().openapi(), indent=2))
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(prog="seaward", description="The Seaward API server")
+    commands = parser.add_subparsers(required=True, metavar="COMMAND")
+
+    serve = commands.add_parser("serve", help="run the API server")
+    serve.add_argument("--host", default="127.0.0.1", help="address to listen on (default: %(default)s)")
+    serve.add_argument("--port", type=int, default=8000, help="port to listen on (default: %(default)s)")
+    serve.add_argument("--workers", type=int, default=1, help="process count (default: %(default)s)")
+    serve.set_defaults(run=run_server)
+    commands.add_parser("migrate", help="upgrade the database schema").set_defaults(run=run_migrations)
+    commands.add_parser("openapi", help="print the OpenAPI document").set_defaults(run=print_openapi)
+
+    arguments = parser.parse_args()
+    arguments.run(arguments)

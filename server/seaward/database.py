@@ -1,0 +1,48 @@
+"""PostgreSQL connections and schema migration."""
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 2
+# With the pool timeout, these libpq parameters bound the wait for an unreachable server.
+CONNECTION_PARAMETERS = {
+    "connect_timeout": "2",
+    "tcp_user_timeout": "2000",
+    "keepalives_idle": "10",
+    "keepalives_interval": "1",
+}
+
+
+def build_driver_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        build_driver_url(database_url),
+        pool_size=POOL_SIZE,
+        max_overflow=POOL_SIZE,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args=CONNECTION_PARAMETERS,
+    )
+
+
+def create_session(engine: AsyncEngine) -> AsyncSession:
+    """Use as an async context manager. Uncommitted changes are rolled back on exit."""
+    return AsyncSession(engine, expire_on_commit=False)
+
+
+def build_alembic_config(database_url: str) -> Config:
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "seaward:migrations")
+    return config
+
+
+def migrate_database(database_url: str) -> None:
+    command.upgrade(build_alembic_config(database_url), "head")
