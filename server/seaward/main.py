@@ -15,6 +15,8 @@ from seaward.catalog import load_beaches
 from seaward.database import create_database_engine
 from seaward.errors import add_error_handlers, describe_errors
 from seaward.mail import SmtpMailSender
+from seaward.providers.gateway import open_provider_gateway
+from seaward.reply_cache import ReplyCacheMiddleware, ReplyStore
 from seaward.services import Services, get_system_time
 from seaward.settings import Settings
 
@@ -48,10 +50,20 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         async with AsyncExitStack() as stack:
             engine = create_database_engine(settings.database_url)
             stack.push_async_callback(engine.dispose)
-            yield {"settings": settings, "services": services, "engine": engine}
+            provider_gateway = await stack.enter_async_context(
+                open_provider_gateway(settings, engine, services.transport, services.clock)
+            )
+            yield {
+                "settings": settings,
+                "services": services,
+                "engine": engine,
+                "provider_gateway": provider_gateway,
+            }
 
     app = create_api(run_lifespan)
+    app.state.reply_store = ReplyStore()
     # The middleware added last is the outermost.
+    app.add_middleware(ReplyCacheMiddleware, clock=services.clock, store=app.state.reply_store)
     app.add_middleware(GZipMiddleware)
     return app
 

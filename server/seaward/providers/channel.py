@@ -1,0 +1,71 @@
+"""Sends the calls to one provider within its concurrency, rate and budget limits."""
+
+import asyncio
+from collections.abc import AsyncIterator, Mapping
+from contextlib import asynccontextmanager
+from datetime import timedelta
+from http import HTTPStatus
+from weakref import WeakValueDictionary
+
+import httpx
+from aiolimiter import AsyncLimiter
+
+from seaward.providers.budget import CallBudget
+from seaward.providers.errors import ProviderError
+from seaward.providers.request import Provider
+from seaward.services import Clock
+
+QUEUE_TIMEOUT_SECONDS = 60
+MAX_THROTTLE_DELAY_SECONDS = 3600
+MAX_REPLY_BYTES = 8_000_000
+THROTTLE_STATUSES = {HTTPStatus.FORBIDDEN, HTTPStatus.TOO_MANY_REQUESTS}
+
+
+class ProviderChannel:
+    def __init__(
+        self, provider: Provider, http_client: httpx.AsyncClient, budget: CallBudget, clock: Clock
+    ) -> None:
+        self._provider = provider
+        self._http_client = http_client
+        self._budget = budget
+        self._clock = clock
+        self._semaphore = asyncio.Semaphore(provider.max_concurrency)
+        self._client_semaphores: WeakValueDictionary[str | None, asyncio.Semaphore] = WeakValueDictionary()
+        self._rate_limiter = AsyncLimiter(provider.calls_per_period, provider.period_seconds)
+        self._throttled_until = clock()
+
+    async def send(
+        self, url: str, headers: Mapping[str, str], cost: int, client_address: str | None
+    ) -> httpx.Response:
+        try:
+            async with (
+                asyncio.timeout(QUEUE_TIMEOUT_SECONDS + self._provider.timeout_seconds),
+                self._acquire_slot(client_address),
+            ):
+                if self._clock() < self._throttled_until:
+                    raise ProviderError(f"calls are suspended until {self._throttled_until.isoformat()}")
+                await self._budget.spend(self._provider, cost, client_address, self._clock().date())
+                await self._rate_limiter.acquire(cost)
+                async with asyncio.timeout(self._provider.timeout_seconds):
+                    response = await self._http_client.get(url, headers=headers)
+        except (httpx.HTTPError, httpx.InvalidURL, TimeoutError) as error:
+            raise ProviderError(f"call failed with {type(error).__name__}") from error
+        if response.status_code in THROTTLE_STATUSES:
+            self._throttled_until = self._clock() + self._get_throttle_delay(response)
+        if len(response.content) > MAX_REPLY_BYTES:
+            raise ProviderError(f"reply exceeds {MAX_REPLY_BYTES} bytes")
+        return response
+
+    @asynccontextmanager
+    async def _acquire_slot(self, client_address: str | None) -> AsyncIterator[None]:
+        """A client holds at most `max_concurrency` queue positions, so its backlog cannot starve others."""
+        client_semaphore = self._client_semaphores.setdefault(
+            client_address, asyncio.Semaphore(self._provider.max_concurrency)
+        )
+        async with client_semaphore, self._semaphore:
+            yield
+
+    def _get_throttle_delay(self, response: httpx.Response) -> timedelta:
+        retry_after = response.headers.get("Retry-After", "")
+        seconds = float(retry_after) if retry_after.isdecimal() else self._provider.throttle_delay_seconds
+        return timedelta(seconds=min(seconds, MAX_THROTTLE_DELAY_SECONDS))

@@ -1,0 +1,118 @@
+"""One caller's access to provider values: the cache first, then the provider, within a deadline."""
+
+import asyncio
+import time
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass, field, replace
+from datetime import datetime, timedelta
+from typing import Annotated, Self, TypeVar
+
+from fastapi import Depends, Request
+
+from seaward.providers.errors import ProviderError, ProviderPendingError
+from seaward.providers.gateway import ProviderGateway
+from seaward.providers.request import ProviderBatch, ProviderRequest, ProviderResult
+from seaward.settings import Settings
+
+T = TypeVar("T")
+Item = TypeVar("Item")
+
+REQUEST_TIMEOUT_SECONDS = 4
+DEFAULT_MAX_AGE_IN_LIFETIMES = 2
+
+
+@dataclass(frozen=True)
+class ProviderClient:
+    gateway: ProviderGateway
+    client_address: str | None
+    deadline: float
+    """In `time.monotonic()` seconds. It is shared by all fetches, so sequential calls cannot add up."""
+    pending_urls: set[str] = field(default_factory=set)
+    """The requests that raised `ProviderPendingError`."""
+
+    @classmethod
+    def create_for_job(cls, gateway: ProviderGateway, timeout_seconds: float) -> Self:
+        """A client that may also spend the share of each budget that is reserved for background jobs."""
+        return cls(gateway, None, time.monotonic() + timeout_seconds)
+
+    @property
+    def settings(self) -> Settings:
+        return self.gateway.settings
+
+    def get_current_time(self) -> datetime:
+        return self.gateway.clock()
+
+    def with_timeout(self, seconds: float) -> Self:
+        """A client whose deadline is at most `seconds` from now."""
+        return replace(self, deadline=min(self.deadline, time.monotonic() + seconds))
+
+    async def fetch(
+        self, request: ProviderRequest[T], *, max_age: timedelta | None = None, wait: bool = True
+    ) -> ProviderResult[T]:
+        """Return the newest value for `request`, or raise `ProviderError` if there is none.
+
+        An expired value younger than `max_age` (default: two lifetimes) is returned at once and refreshed
+        in the background. An older one is returned only if the refresh fails or times out.
+        With `wait=False` the provider's reply is never awaited.
+        """
+        refresh = None
+        if self._is_expired(request):
+            await self._wait_for(self.gateway.start_load([request]))
+        if self._is_expired(request):
+            refresh = self.gateway.start_refresh(request, self.client_address)
+        has_waited = False
+        if refresh and wait and not self._is_younger(request, max_age, DEFAULT_MAX_AGE_IN_LIFETIMES):
+            await self._wait_for({refresh})
+            has_waited = True
+
+        entry = self.gateway.cache.get_from_memory(request, self.get_current_time())
+        failure = self.gateway.get_failure(request)
+        if entry:
+            refresh_failed = (has_waited or failure is not None) and self._is_expired(request)
+            return ProviderResult(entry.value, entry.fetched_at, refresh_failed)
+        if failure:
+            raise ProviderError(failure.message)
+        self.pending_urls.add(request.url)
+        raise ProviderPendingError(f"{request.provider.name}: no reply before the deadline")
+
+    async def prefetch(
+        self,
+        items: Sequence[Item],
+        build_request: Callable[[Item], ProviderRequest[T]],
+        build_batch: Callable[[list[Item]], ProviderBatch[T]],
+    ) -> None:
+        """Start one call for the distinct `items` whose value is missing or expired. `fetch` joins it."""
+        requests = {item: build_request(item) for item in items}
+        await self._wait_for(self.gateway.start_load(list(filter(self._is_expired, requests.values()))))
+        due_requests = {
+            item: request
+            for item, request in requests.items()
+            if self._is_expired(request) and self.gateway.can_start_refresh(request)
+        }
+        if due_requests:
+            batch = build_batch(list(due_requests))
+            self.gateway.start_batch_refresh(list(due_requests.values()), batch, self.client_address)
+
+    def _is_expired(self, request: ProviderRequest[T]) -> bool:
+        return not self._is_younger(request, None, 1)
+
+    def _is_younger(self, request: ProviderRequest[T], max_age: timedelta | None, lifetimes: int) -> bool:
+        now = self.get_current_time()
+        entry = self.gateway.cache.get_from_memory(request, now)
+        if entry is None:
+            return False
+        limit = request.get_lifetime(entry.value) * lifetimes if max_age is None else max_age
+        return now - entry.fetched_at < limit
+
+    async def _wait_for(self, tasks: set[asyncio.Task[None]]) -> None:
+        if tasks:
+            await asyncio.wait(tasks, timeout=max(0, self.deadline - time.monotonic()))
+
+
+async def create_provider_client(request: Request) -> ProviderClient:
+    client_address = request.client.host if request.client else "unknown"
+    deadline = time.monotonic() + REQUEST_TIMEOUT_SECONDS
+    return ProviderClient(request.state.provider_gateway, client_address, deadline)
+
+
+ProviderClientDep = Annotated[ProviderClient, Depends(create_provider_client)]
