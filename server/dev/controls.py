@@ -1,4 +1,4 @@
-"""Development-only routes that move the clock and show sent mail."""
+"""Development-only routes that move the clock, show sent mail and reset the sign-in rate limits."""
 
 from html import escape
 from typing import Annotated
@@ -6,9 +6,13 @@ from typing import Annotated
 from fastapi import APIRouter, Header
 from fastapi.responses import HTMLResponse
 from pydantic import AwareDatetime
+from sqlmodel import col, delete
 
 from dev.clock import OffsetClock
 from dev.mailbox import Mailbox, MailboxMessage
+from seaward.accounts.models import RateLimitCounter
+from seaward.accounts.sign_in import CLIENT_RATE_LIMIT, EMAIL_RATE_LIMIT
+from seaward.dependencies import SessionDep
 from seaward.schemas import ApiModel
 
 
@@ -51,5 +55,11 @@ def create_dev_router(clock: OffsetClock, mailbox: Mailbox) -> APIRouter:
     ) -> list[MailboxMessage] | HTMLResponse:
         messages = [message for message in mailbox.messages if recipient in (None, message.recipient)]
         return HTMLResponse(render_mailbox(messages)) if "text/html" in accept else messages
+
+    @router.delete("/rate-limits", status_code=204)
+    async def reset_rate_limits(session: SessionDep) -> None:
+        names = [CLIENT_RATE_LIMIT.name, EMAIL_RATE_LIMIT.name]
+        await session.exec(delete(RateLimitCounter).where(col(RateLimitCounter.name).in_(names)))
+        await session.commit()
 
     return router

@@ -10,8 +10,12 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from seaward.database import migrate_database
+from seaward.logs import LOGGING_CONFIG
 from seaward.main import create_api
 from seaward.settings import DatabaseSettings, Settings
+from seaward.websocket.schemas import MAX_MESSAGE_BYTES
+
+SHUTDOWN_TIMEOUT_SECONDS = 10
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
@@ -25,13 +29,20 @@ def load_settings_or_exit(settings_type: type[SettingsT]) -> SettingsT:
 
 
 def run_server(arguments: argparse.Namespace) -> None:
-    load_settings_or_exit(Settings)
+    settings = load_settings_or_exit(Settings)
     uvicorn.run(
         "seaward.main:create_production_app",
         factory=True,
         host=arguments.host,
         port=arguments.port,
         workers=arguments.workers,
+        proxy_headers=bool(settings.trusted_proxies),
+        forwarded_allow_ips=settings.trusted_proxies,
+        ws_max_size=MAX_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        log_config=LOGGING_CONFIG,
+        access_log=False,
     )
 
 

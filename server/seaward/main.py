@@ -2,40 +2,64 @@
 
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
+from datetime import UTC
 from typing import Any
 
 import httpx
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import Lifespan
 
 from seaward import health
+from seaward.accounts.router import router as accounts_router
 from seaward.catalog import load_beaches
 from seaward.database import create_database_engine
 from seaward.errors import add_error_handlers, describe_errors
+from seaward.events import open_event_hub
 from seaward.mail import SmtpMailSender
+from seaward.middleware import BodySizeLimitMiddleware, PrivateByDefaultMiddleware
+from seaward.preferences.router import router as preferences_router
+from seaward.marine_life.router import router as marine_life_router
+from seaward.notices.router import router as notices_router
 from seaward.providers.gateway import open_provider_gateway
+from seaward.purge import PURGE_INTERVAL_MINUTES, purge_expired_rows
 from seaward.reply_cache import ReplyCacheMiddleware, ReplyStore
 from seaward.services import Services, get_system_time
 from seaward.settings import Settings
+from seaward.visibility.router import router as visibility_router
+from seaward.websocket.router import router as websocket_router
+from seaward.websocket.schemas import build_message_schemas
 
 ROUTERS = [
     health.router,
+    notices_router,
+    marine_life_router,
+    accounts_router,
+    preferences_router,
+    visibility_router,
+    websocket_router,
 ]
+
+
+class SeawardApi(FastAPI):
+    def openapi(self) -> dict[str, Any]:
+        document = super().openapi()
+        document["components"]["schemas"].update(build_message_schemas())
+        return document
 
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     """Build the routes and error handlers, which need no settings."""
-    app = FastAPI(
+    app = SeawardApi(
         title="Seaward API",
         version="1.0.0",
         lifespan=lifespan,
         responses=describe_errors(404, 405, 413, 422, 429, 500, 503),
         generate_unique_id_function=lambda route: to_camel(route.name),
         redirect_slashes=False,
-        docs_url=None,
-        redoc_url=None,
+        docs=None,
     )
     add_error_handlers(app)
     for router in ROUTERS:
@@ -53,17 +77,29 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
             provider_gateway = await stack.enter_async_context(
                 open_provider_gateway(settings, engine, services.transport, services.clock)
             )
+            event_hub = await stack.enter_async_context(open_event_hub(settings.database_url))
+
+            scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+            scheduler.add_job(
+                purge_expired_rows, "interval", minutes=PURGE_INTERVAL_MINUTES, args=[engine, services.clock]
+            )
+            scheduler.start()
+            stack.callback(scheduler.shutdown)
+
             yield {
                 "settings": settings,
                 "services": services,
                 "engine": engine,
                 "provider_gateway": provider_gateway,
+                "event_hub": event_hub,
             }
 
     app = create_api(run_lifespan)
     app.state.reply_store = ReplyStore()
     # The middleware added last is the outermost.
+    app.add_middleware(BodySizeLimitMiddleware)
     app.add_middleware(ReplyCacheMiddleware, clock=services.clock, store=app.state.reply_store)
+    app.add_middleware(PrivateByDefaultMiddleware)
     app.add_middleware(GZipMiddleware)
     return app
 
