@@ -4,9 +4,9 @@ import math
 from typing import NamedTuple
 
 from seaward.catalog import Beach
+from seaward.units import KM_PER_MILE
 
 EARTH_RADIUS_KM = 6371.0088
-KM_PER_MILE = 1.609344
 
 
 class Point(NamedTuple):

@@ -14,26 +14,32 @@ from starlette.types import Lifespan
 
 from seaward import health
 from seaward.accounts.router import router as accounts_router
+from seaward.beach_summaries.router import router as beach_summaries_router
 from seaward.catalog import load_beaches
+from seaward.conditions.router import router as conditions_router
 from seaward.database import create_database_engine
 from seaward.errors import add_error_handlers, describe_errors
 from seaward.events import open_event_hub
 from seaward.mail import SmtpMailSender
-from seaward.middleware import BodySizeLimitMiddleware, PrivateByDefaultMiddleware
-from seaward.preferences.router import router as preferences_router
 from seaward.marine_life.router import router as marine_life_router
+from seaward.middleware import BodySizeLimitMiddleware, PrivateByDefaultMiddleware
 from seaward.notices.router import router as notices_router
+from seaward.preferences.router import router as preferences_router
 from seaward.providers.gateway import open_provider_gateway
 from seaward.purge import PURGE_INTERVAL_MINUTES, purge_expired_rows
 from seaward.reply_cache import ReplyCacheMiddleware, ReplyStore
 from seaward.services import Services, get_system_time
 from seaward.settings import Settings
+from seaward.tides.router import router as tides_router
 from seaward.visibility.router import router as visibility_router
 from seaward.websocket.router import router as websocket_router
 from seaward.websocket.schemas import build_message_schemas
 
 ROUTERS = [
     health.router,
+    conditions_router,
+    tides_router,
+    beach_summaries_router,
     notices_router,
     marine_life_router,
     accounts_router,

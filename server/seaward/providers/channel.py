@@ -37,6 +37,14 @@ class ProviderChannel:
     async def send(
         self, url: str, headers: Mapping[str, str], cost: int, client_address: str | None
     ) -> httpx.Response:
+        response = await self._send_once(url, headers, cost, client_address)
+        if response.status_code == HTTPStatus.INTERNAL_SERVER_ERROR and self._provider.retries_server_error:
+            return await self._send_once(url, headers, cost, client_address)
+        return response
+
+    async def _send_once(
+        self, url: str, headers: Mapping[str, str], cost: int, client_address: str | None
+    ) -> httpx.Response:
         try:
             async with (
                 asyncio.timeout(QUEUE_TIMEOUT_SECONDS + self._provider.timeout_seconds),

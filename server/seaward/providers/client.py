@@ -39,12 +39,20 @@ class ProviderClient:
     def settings(self) -> Settings:
         return self.gateway.settings
 
+    @property
+    def remaining_seconds(self) -> float:
+        return max(0, self.deadline - time.monotonic())
+
     def get_current_time(self) -> datetime:
         return self.gateway.clock()
 
     def with_timeout(self, seconds: float) -> Self:
         """A client whose deadline is at most `seconds` from now."""
         return replace(self, deadline=min(self.deadline, time.monotonic() + seconds))
+
+    def fork(self) -> Self:
+        """A client with the same deadline and its own `pending_urls`."""
+        return replace(self, pending_urls=set())
 
     async def fetch(
         self, request: ProviderRequest[T], *, max_age: timedelta | None = None, wait: bool = True
@@ -56,24 +64,30 @@ class ProviderClient:
         With `wait=False` the provider's reply is never awaited.
         """
         refresh = None
-        if self._is_expired(request):
+        if self._needs_refresh(request, max_age):
             await self._wait_for(self.gateway.start_load([request]))
-        if self._is_expired(request):
+        if self._needs_refresh(request, max_age):
             refresh = self.gateway.start_refresh(request, self.client_address)
         has_waited = False
-        if refresh and wait and not self._is_younger(request, max_age, DEFAULT_MAX_AGE_IN_LIFETIMES):
+        if refresh and wait and not self._can_skip_wait(request, max_age):
             await self._wait_for({refresh})
             has_waited = True
 
         entry = self.gateway.cache.get_from_memory(request, self.get_current_time())
         failure = self.gateway.get_failure(request)
         if entry:
-            refresh_failed = (has_waited or failure is not None) and self._is_expired(request)
+            refresh_failed = (has_waited or failure is not None) and self._needs_refresh(request, max_age)
             return ProviderResult(entry.value, entry.fetched_at, refresh_failed)
         if failure:
             raise ProviderError(failure.message)
         self.pending_urls.add(request.url)
         raise ProviderPendingError(f"{request.provider.name}: no reply before the deadline")
+
+    async def fetch_or_none(self, request: ProviderRequest[T]) -> ProviderResult[T] | None:
+        try:
+            return await self.fetch(request)
+        except ProviderError:
+            return None
 
     async def prefetch(
         self,
@@ -83,30 +97,36 @@ class ProviderClient:
     ) -> None:
         """Start one call for the distinct `items` whose value is missing or expired. `fetch` joins it."""
         requests = {item: build_request(item) for item in items}
-        await self._wait_for(self.gateway.start_load(list(filter(self._is_expired, requests.values()))))
+        await self._wait_for(self.gateway.start_load(list(filter(self._needs_refresh, requests.values()))))
         due_requests = {
             item: request
             for item, request in requests.items()
-            if self._is_expired(request) and self.gateway.can_start_refresh(request)
+            if self._needs_refresh(request) and self.gateway.can_start_refresh(request)
         }
         if due_requests:
             batch = build_batch(list(due_requests))
             self.gateway.start_batch_refresh(list(due_requests.values()), batch, self.client_address)
 
-    def _is_expired(self, request: ProviderRequest[T]) -> bool:
-        return not self._is_younger(request, None, 1)
+    def _needs_refresh(self, request: ProviderRequest[T], max_age: timedelta | None = None) -> bool:
+        now = self.get_current_time()
+        entry = self.gateway.cache.get_from_memory(request, now)
+        if entry is None:
+            return True
+        age = now - entry.fetched_at
+        return age >= request.get_lifetime(entry.value) or (max_age is not None and age >= max_age)
 
-    def _is_younger(self, request: ProviderRequest[T], max_age: timedelta | None, lifetimes: int) -> bool:
+    def _can_skip_wait(self, request: ProviderRequest[T], max_age: timedelta | None) -> bool:
         now = self.get_current_time()
         entry = self.gateway.cache.get_from_memory(request, now)
         if entry is None:
             return False
-        limit = request.get_lifetime(entry.value) * lifetimes if max_age is None else max_age
-        return now - entry.fetched_at < limit
+        if max_age is None:
+            max_age = request.get_lifetime(entry.value) * DEFAULT_MAX_AGE_IN_LIFETIMES
+        return now - entry.fetched_at < max_age
 
     async def _wait_for(self, tasks: set[asyncio.Task[None]]) -> None:
         if tasks:
-            await asyncio.wait(tasks, timeout=max(0, self.deadline - time.monotonic()))
+            await asyncio.wait(tasks, timeout=self.remaining_seconds)
 
 
 async def create_provider_client(request: Request) -> ProviderClient:

@@ -17,6 +17,7 @@ NWS = Provider(
     calls_per_period=600,
     period_seconds=60,
     daily_call_budget=200_000,
+    retries_server_error=True,
     throttle_delay_seconds=5,
 )
 

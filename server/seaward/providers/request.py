@@ -2,7 +2,7 @@
 
 import hashlib
 import json
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from functools import cache, cached_property
@@ -26,6 +26,8 @@ class Provider:
     daily_call_budget: int
     retry_delay_seconds: float = 1
     """The delay after a request's first failure; it doubles with each further failure."""
+    retries_server_error: bool = False
+    """Whether a reply with status 500 is retried once, at once."""
     throttle_delay_seconds: float = 60
     """How long all calls are suspended after a 403 or 429 reply without `Retry-After`."""
 
@@ -62,7 +64,7 @@ class ProviderBatch(Generic[T]):
     """One call that answers several requests. `parse` returns a value per request, or None for a failure."""
 
     url: str
-    parse: Callable[[httpx.Response], list[T | None]]
+    parse: Callable[[httpx.Response], Sequence[T | None]]
     cost: int
     """The number of calls that the provider counts against its limits."""
 

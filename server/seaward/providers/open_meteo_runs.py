@@ -1,0 +1,80 @@
+"""When Open-Meteo's model runs became available. A forecast reply does not say which run it holds."""
+
+import asyncio
+from datetime import datetime, timedelta
+from enum import StrEnum
+
+from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter
+
+from seaward.providers.client import ProviderClient
+from seaward.providers.request import Provider, ProviderRequest
+from seaward.settings import Settings
+
+OPEN_METEO_METADATA = Provider(
+    name="open-meteo-metadata",
+    timeout_seconds=5,
+    max_concurrency=6,
+    calls_per_period=60,
+    period_seconds=60,
+    daily_call_budget=50_000,
+    retry_delay_seconds=15,
+)
+
+METADATA_LIFETIME = timedelta(minutes=10)
+PROPAGATION_DELAY = timedelta(minutes=10)
+METADATA_TIMEOUT_SECONDS = 1
+
+
+class WeatherModel(StrEnum):
+    MFWAM = "meteofrance_wave"
+    ECMWF_WAM = "ecmwf_wam025"
+    SEA_TEMPERATURE = "meteofrance_sea_surface_temperature"
+    CURRENTS = "meteofrance_currents"
+    HRRR = "ncep_hrrr_conus"
+    ECMWF_IFS = "ecmwf_ifs"
+
+
+MARINE_MODELS = frozenset(
+    {WeatherModel.MFWAM, WeatherModel.ECMWF_WAM, WeatherModel.SEA_TEMPERATURE, WeatherModel.CURRENTS}
+)
+
+RunTimes = dict[WeatherModel, datetime]
+
+
+class ModelMetadata(BaseModel):
+    last_run_availability_time: AwareDatetime
+    update_interval_seconds: int = Field(gt=0, le=7 * 86_400)
+
+    def get_served_run_time(self, now: datetime) -> datetime:
+        """A new run takes `PROPAGATION_DELAY` to reach every server; until then assume the previous one."""
+        if now - self.last_run_availability_time >= PROPAGATION_DELAY:
+            return self.last_run_availability_time
+        return min(now, self.last_run_availability_time) - timedelta(seconds=self.update_interval_seconds)
+
+
+_METADATA_ADAPTER = TypeAdapter(ModelMetadata)
+
+
+def build_metadata_request(settings: Settings, model: WeatherModel) -> ProviderRequest[ModelMetadata]:
+    base_url = settings.open_meteo_marine_url if model in MARINE_MODELS else settings.open_meteo_url
+    return ProviderRequest(
+        provider=OPEN_METEO_METADATA,
+        url=f"{base_url}/data/{model}/static/meta.json",
+        parse=lambda response: ModelMetadata.model_validate_json(response.content),
+        value_adapter=_METADATA_ADAPTER,
+        lifetime=METADATA_LIFETIME,
+    )
+
+
+async def fetch_run_times(client: ProviderClient) -> RunTimes:
+    """Return the run times that are known. Models whose metadata is unavailable are left out."""
+    client = client.with_timeout(METADATA_TIMEOUT_SECONDS)
+    results = await asyncio.gather(
+        *(client.fetch_or_none(build_metadata_request(client.settings, model)) for model in WeatherModel)
+    )
+    now = client.get_current_time()
+    return {
+        model: result.value.get_served_run_time(now)
+        for model, result in zip(WeatherModel, results, strict=True)
+        if result and not result.refresh_failed
+    }
