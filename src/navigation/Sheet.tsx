@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/ui/IconButton';
+import { icons } from '@/ui/icons';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
+
+import { goBack } from './goBack';
+
+type SheetProps = { title: string; subtitle?: string; children: ReactNode };
+
+/** The content of a route in src/app/(sheets). Android sheets have no native header, so it draws its own. */
+export function Sheet({ title, subtitle, children }: SheetProps): ReactNode {
+  return (
+    <Screen nestedScrollEnabled contentContainerStyle={styles.content}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="subtitle">
+            {title}
+          </Text>
+          {subtitle && <Text color="textSecondary">{subtitle}</Text>}
+        </View>
+        <IconButton icon={icons.close} label="Close" onPress={goBack} />
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xl, gap: spacing.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+});

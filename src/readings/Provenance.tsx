@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useNow } from '@/time/clock';
+import { formatAge } from '@/time/durations';
+import { Badge } from '@/ui/Badge';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
+
+import { isStale, type ReadingKind } from './staleness';
+
+const KIND_LABELS: Record<ReadingKind, string> = {
+  observed: 'Observed',
+  modeled: 'Modeled',
+  predicted: 'Predicted',
+};
+
+type ProvenanceProps = {
+  kind: ReadingKind;
+  source: string;
+  /** ISO 8601 time from which the age counts. */
+  observedAt: string;
+  /** Names what the line describes, where one line stands for a whole series: "Waves". */
+  subject?: string;
+  /** `card`: source and age beside a kind badge. `line`: one run of text. `column`: three short lines. */
+  layout?: 'card' | 'line' | 'column';
+};
+
+/** The kind, source and age of a reading. The age advances, and turns stale, while it is on screen. */
+export function Provenance({
+  kind,
+  source,
+  observedAt,
+  subject,
+  layout = 'card',
+}: ProvenanceProps): ReactNode {
+  const now = useNow();
+  const observedTime = Date.parse(observedAt);
+  const separator = layout === 'column' ? '\n' : ' · ';
+  const parts = layout === 'card' ? [source] : [KIND_LABELS[kind], source];
+  const age = formatAge(observedTime, now);
+
+  const text = (
+    <Text variant="caption" color="textSecondary" style={layout === 'card' && styles.cardText}>
+      {subject && `${subject}: `}
+      {parts.join(separator) + separator}
+      {isStale(kind, observedTime, now) ? (
+        <Text variant="captionStrong" color="notice">
+          {age}, stale
+        </Text>
+      ) : (
+        age
+      )}
+    </Text>
+  );
+  if (layout !== 'card') return text;
+  return (
+    <View style={styles.card}>
+      {text}
+      <Badge label={KIND_LABELS[kind]} tone={kind === 'observed' ? 'accent' : 'neutral'} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  cardText: { flex: 1 },
+});

@@ -1,0 +1,25 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { icons } from '@/ui/icons';
+import { Screen } from '@/ui/Screen';
+
+import { AppFrame } from './AppFrame';
+
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <AppFrame>
+      <Screen>
+        <EmptyState
+          icon={icons.warning}
+          title="Something went wrong"
+          message="Your saved beaches and limits are still on this phone."
+        >
+          <Button label="Try again" onPress={retry} />
+        </EmptyState>
+      </Screen>
+    </AppFrame>
+  );
+}

@@ -1,0 +1,95 @@
+import { UTCDate } from '@date-fns/utc';
+import { differenceInCalendarDays, format } from 'date-fns';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { enUS } from 'date-fns/locale/en-US';
+import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+
+/** Times are epoch milliseconds. A range includes `start` and excludes `end`. */
+export type TimeRange = { start: number; end: number };
+
+type ZoneRule = { offsetMs: number; abbreviation: string };
+
+/** Each zone conversion calls native code on Hermes. US zones change offset only on a whole UTC hour. */
+const zoneRulesByHour = new Map<string, ZoneRule>();
+
+function getZoneRule(time: number, timeZone: string): ZoneRule {
+  const key = `${timeZone} ${Math.floor(time / millisecondsInHour)}`;
+  let rule = zoneRulesByHour.get(key);
+  if (!rule) {
+    const [offset, abbreviation = ''] = formatInTimeZone(time, timeZone, 'xxx zzz', { locale: enUS }).split(
+      ' ',
+    );
+    rule = { offsetMs: -Date.parse(`1970-01-01T00:00:00${offset}`), abbreviation };
+    zoneRulesByHour.set(key, rule);
+  }
+  return rule;
+}
+
+/** A date whose fields read as the wall clock in `timeZone`, whatever the phone's own zone. */
+function getWallClock(time: number, timeZone: string): UTCDate {
+  return new UTCDate(time + getZoneRule(time, timeZone).offsetMs);
+}
+
+/** Formats `time` in `timeZone` with a date-fns `pattern` that has no zone token. */
+export function formatLocalTime(time: number, timeZone: string, pattern: string): string {
+  return format(getWallClock(time, timeZone), pattern);
+}
+
+/** The calendar date in `timeZone`, as yyyy-MM-dd. */
+export function getLocalDate(time: number, timeZone: string): string {
+  return getWallClock(time, timeZone).toISOString().slice(0, 10);
+}
+
+export function getLocalHour(time: number, timeZone: string): number {
+  return getWallClock(time, timeZone).getHours();
+}
+
+/** The instant at which clocks in `timeZone` show `clockTime` (HH:mm) on `localDate`. */
+export function parseLocalTime(localDate: string, clockTime: string, timeZone: string): number {
+  return fromZonedTime(`${localDate}T${clockTime}:00`, timeZone).getTime();
+}
+
+export function getHourStart(time: number): number {
+  return Math.floor(time / millisecondsInHour) * millisecondsInHour;
+}
+
+export function getZoneAbbreviation(time: number, timeZone: string): string {
+  return getZoneRule(time, timeZone).abbreviation;
+}
+
+/** " HST" when clocks in `timeZone` differ from the phone's at `time`, otherwise "". */
+export function getZoneSuffix(time: number, timeZone: string): string {
+  const { offsetMs, abbreviation } = getZoneRule(time, timeZone);
+  return offsetMs + new Date(time).getTimezoneOffset() * millisecondsInMinute === 0 ? '' : ` ${abbreviation}`;
+}
+
+/** "9:41 AM" or "9 PM", without a zone: for axes and lists whose heading names the zone. */
+export function formatClockLabel(time: number, timeZone: string): string {
+  return formatLocalTime(time, timeZone, 'h:mm a').replace(':00', '');
+}
+
+/** "9:41 AM", or "9:41 AM HST" when the phone is in another zone. */
+export function formatClockTime(time: number, timeZone: string): string {
+  return formatClockLabel(time, timeZone) + getZoneSuffix(time, timeZone);
+}
+
+/** The number of local midnights between `now` and `time`; negative for a past day. */
+export function countDaysAhead(time: number, now: number, timeZone: string): number {
+  return differenceInCalendarDays(getWallClock(time, timeZone), getWallClock(now, timeZone));
+}
+
+/** "Today", "Tomorrow", "Yesterday", a weekday within a week, otherwise "Jul 4". */
+export function formatDayName(time: number, now: number, timeZone: string): string {
+  const dayCount = countDaysAhead(time, now, timeZone);
+  if (dayCount === 0) return 'Today';
+  if (dayCount === 1) return 'Tomorrow';
+  if (dayCount === -1) return 'Yesterday';
+  return formatLocalTime(time, timeZone, dayCount > 0 && dayCount < 7 ? 'EEEE' : 'MMM d');
+}
+
+/** "9:41 AM" today, otherwise "Sun 9:41 AM"; with the zone when the phone is in another. */
+export function formatDayAndTime(time: number, now: number, timeZone: string): string {
+  const clockTime = formatClockTime(time, timeZone);
+  if (countDaysAhead(time, now, timeZone) === 0) return clockTime;
+  return `${formatLocalTime(time, timeZone, 'EEE')} ${clockTime}`;
+}

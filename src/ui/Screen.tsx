@@ -1,0 +1,49 @@
+import { type ReactNode, useState } from 'react';
+import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing, useColors } from './theme';
+
+/** The pull-to-refresh control of a scroll view. It spins until `onRefresh` settles. */
+export function useRefreshControl(onRefresh?: () => Promise<unknown>): ScrollViewProps['refreshControl'] {
+  const colors = useColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      tintColor={colors.textSecondary}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.card}
+      onRefresh={() => {
+        setIsRefreshing(true);
+        void onRefresh().finally(() => setIsRefreshing(false));
+      }}
+    />
+  );
+}
+
+type ScreenProps = ScrollViewProps & { onRefresh?: () => Promise<unknown> };
+
+/** A scrolling column of cards that stays clear of the home bar, the tab bar and the keyboard. */
+export function Screen({ onRefresh, contentContainerStyle, ...props }: ScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <ScrollView
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={[
+        styles.content,
+        { paddingBottom: insets.bottom + spacing.xl },
+        contentContainerStyle,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

@@ -1,0 +1,48 @@
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { Text } from './Text';
+import { radius, spacing, useColors } from './theme';
+
+type TextFieldProps = TextInputProps & { label: string; hint?: string; error?: string; ref?: Ref<TextInput> };
+
+/** A labeled input, with its error or hint beneath it. */
+export function TextField({ label, hint, error, style, ...props }: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const borderColor = error ? colors.severe : colors.noFit;
+  return (
+    <View style={styles.field}>
+      <Text variant="label">{label}</Text>
+      <TextInput
+        aria-label={label}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.textSecondary}
+        selectionColor={colors.fit}
+        style={[styles.input, { color: colors.text, backgroundColor: colors.card, borderColor }, style]}
+        {...props}
+      />
+      {error && (
+        <Text role="alert" color="severe">
+          {error}
+        </Text>
+      )}
+      {!error && hint && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  input: {
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderRadius: radius.inset,
+    fontSize: 17,
+  },
+});
