@@ -1,0 +1,55 @@
+import { useQueries, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+
+import { useApi } from '@/api/client';
+import { createBeachQueryKey } from '@/api/queryClient';
+import type { BeachSummary } from '@/summaries/summary';
+import { createSummaryQuery, type SummaryResult } from '@/summaries/summaryQuery';
+
+export type SummaryState = {
+  /** The latest values, from the server or from the device. Null while there are none. */
+  summary: BeachSummary | null;
+  /** More is on its way: the first request is running, or the server reported the beach as pending. */
+  isLoading: boolean;
+  /** The latest request failed. `summary` still holds any earlier values. */
+  isError: boolean;
+};
+
+function getSummaryState({ data, isPending, isError }: UseQueryResult<SummaryResult>): SummaryState {
+  return {
+    summary: data?.summary ?? null,
+    isLoading: isPending || (data?.status === 'pending' && !isError),
+    isError,
+  };
+}
+
+function getSummaryStates(queries: UseQueryResult<SummaryResult>[]): SummaryState[] {
+  return queries.map(getSummaryState);
+}
+
+/** The result also serves as the `query` of InlineFailure. */
+export function useSummary(
+  beachId: string,
+): SummaryState & Pick<UseQueryResult<SummaryResult>, 'isFetching' | 'refetch'> {
+  const query = useQuery(createSummaryQuery(useApi(), beachId));
+  return { ...getSummaryState(query), isFetching: query.isFetching, refetch: query.refetch };
+}
+
+/** One state per id, in order. A state keeps its identity until it changes. */
+export function useSummaries(beachIds: readonly string[]): SummaryState[] {
+  const api = useApi();
+  return useQueries({
+    queries: beachIds.map((beachId) => createSummaryQuery(api, beachId)),
+    combine: getSummaryStates,
+  });
+}
+
+/** Returns the function that requests the summaries of `beachIds` again. */
+export function useRefreshSummaries(beachIds: readonly string[]): () => Promise<unknown> {
+  const queryClient = useQueryClient();
+  return () =>
+    Promise.all(
+      beachIds.map((beachId) =>
+        queryClient.refetchQueries({ queryKey: createBeachQueryKey(beachId, 'summary') }),
+      ),
+    );
+}
