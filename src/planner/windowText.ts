@@ -1,0 +1,66 @@
+import {
+  countDaysAhead,
+  formatClockLabel,
+  formatDayName,
+  formatLocalTime,
+  getZoneAbbreviation,
+  getZoneSuffix,
+  type TimeRange,
+} from '@/time/localTime';
+import { formatMeasurement, measureHeight, measureSpeed, type Units } from '@/units/measurements';
+
+import type { RatedHour } from './timeline';
+import { findMaximum } from './valueRange';
+import type { FitWindow } from './windows';
+
+/** Midnight belongs to the day that it ends. */
+function endsOnLaterDay({ start, end }: TimeRange, timeZone: string): boolean {
+  return countDaysAhead(end - 1, start, timeZone) > 0;
+}
+
+function formatRangeEnd(range: TimeRange, timeZone: string): string {
+  const clockLabel = formatClockLabel(range.end, timeZone);
+  if (!endsOnLaterDay(range, timeZone)) return clockLabel.replace('12 AM', 'midnight');
+  return `${formatLocalTime(range.end, timeZone, 'EEE')} ${clockLabel}`;
+}
+
+/** "9–11 AM", "9 AM–12 PM" or "9 PM–Sun 2 AM". A range across a clock change names both zones. */
+export function formatHourRange(
+  range: TimeRange,
+  timeZone: string,
+  zoneSuffix = getZoneSuffix(range.start, timeZone),
+): string {
+  const startLabel = formatClockLabel(range.start, timeZone);
+  const endLabel = formatRangeEnd(range, timeZone);
+  const startZone = getZoneAbbreviation(range.start, timeZone);
+  const endZone = getZoneAbbreviation(range.end, timeZone);
+  if (startZone !== endZone) return `${startLabel} ${startZone}–${endLabel} ${endZone}`;
+  const [startHour, startPeriod] = startLabel.split(' ');
+  const isWithinPeriod = !endsOnLaterDay(range, timeZone) && endLabel.endsWith(` ${startPeriod}`);
+  return `${isWithinPeriod ? startHour : startLabel}–${endLabel}${zoneSuffix}`;
+}
+
+/** "Now until 1 PM" or "Today 9 AM–12 PM", with the zone when the phone is in another. */
+export function formatWindow(window: TimeRange, now: number, timeZone: string): string {
+  if (window.start <= now) {
+    const endLabel = formatRangeEnd({ start: now, end: window.end }, timeZone);
+    return `Now until ${endLabel}${getZoneSuffix(window.end, timeZone)}`;
+  }
+  return `${formatDayName(window.start, now, timeZone)} ${formatHourRange(window, timeZone)}`;
+}
+
+/** The highest waves and wind of `window`, formatted: { wave: "1.6 ft", wind: "6 mph" }. */
+export function formatWindowPeaks({ hours }: FitWindow, units: Units): { wave: string; wind: string } {
+  return {
+    wave: formatMeasurement(measureHeight(findMaximum(hours.map((hour) => hour.waveHeightFt)), units)),
+    wind: formatMeasurement(measureSpeed(findMaximum(hours.map((hour) => hour.windMph)), units)),
+  };
+}
+
+/** "14 of 48 hours fit", followed by ", 6 not known" if any hour is unknown. */
+export function formatFitCount(hours: readonly RatedHour[]): string {
+  const fitCount = hours.filter(({ fit }) => fit === 'fit').length;
+  const unknownCount = hours.filter(({ fit }) => fit === 'unknown').length;
+  const text = `${fitCount} of ${hours.length} ${hours.length === 1 ? 'hour' : 'hours'} fit`;
+  return unknownCount > 0 ? `${text}, ${unknownCount} not known` : text;
+}
