@@ -7,6 +7,9 @@ from starlette.middleware.cors import CORSMiddleware
 from dev.clock import OffsetClock
 from dev.controls import create_dev_router
 from dev.mailbox import ConsoleMailbox
+from dev.providers.controls import create_controls_router
+from dev.providers.inaturalist_photos import add_photo_stand_ins
+from dev.providers.transport import STAND_IN_URLS, StandInTransport
 from seaward.main import create_app
 from seaward.services import Services
 from seaward.settings import Settings
@@ -18,8 +21,10 @@ def create_dev_app(settings: Settings, use_real_providers: bool) -> FastAPI:
     if use_real_providers:
         app = create_app(settings, Services(httpx.AsyncHTTPTransport(), clock, mailbox))
     else:
-        transport = httpx.MockTransport(lambda _request: httpx.Response(503))
-        app = create_app(settings, Services(transport, clock, mailbox))
+        transport = StandInTransport(clock)
+        app = create_app(settings.model_copy(update=STAND_IN_URLS), Services(transport, clock, mailbox))
+        app.include_router(create_controls_router(transport))
+        add_photo_stand_ins(app)
     app.include_router(create_dev_router(clock, mailbox))
     app.add_middleware(
         CORSMiddleware,

@@ -21,7 +21,7 @@ async def load_beach_series(client: ProviderClient, beach: Beach) -> BeachSeries
     candidates = await load_primary_series(primary_client, beach)
 
     now = client.get_current_time()
-    backup_metrics = [
+    backup_metrics: list[Metric] = [
         metric
         for metric in Metric
         if metric != Metric.WATER_TEMP and not any(each.is_current(now) for each in candidates[metric])

@@ -3,7 +3,7 @@
 import asyncio
 from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
-from datetime import timedelta
+from datetime import datetime, timedelta
 from http import HTTPStatus
 from weakref import WeakValueDictionary
 
@@ -32,7 +32,7 @@ class ProviderChannel:
         self._semaphore = asyncio.Semaphore(provider.max_concurrency)
         self._client_semaphores: WeakValueDictionary[str | None, asyncio.Semaphore] = WeakValueDictionary()
         self._rate_limiter = AsyncLimiter(provider.calls_per_period, provider.period_seconds)
-        self._throttled_until = clock()
+        self._throttled_until: datetime | None = None
 
     async def send(
         self, url: str, headers: Mapping[str, str], cost: int, client_address: str | None
@@ -50,7 +50,7 @@ class ProviderChannel:
                 asyncio.timeout(QUEUE_TIMEOUT_SECONDS + self._provider.timeout_seconds),
                 self._acquire_slot(client_address),
             ):
-                if self._clock() < self._throttled_until:
+                if self._throttled_until and self._clock() < self._throttled_until:
                     raise ProviderError(f"calls are suspended until {self._throttled_until.isoformat()}")
                 await self._budget.spend(self._provider, cost, client_address, self._clock().date())
                 await self._rate_limiter.acquire(cost)

@@ -9,6 +9,7 @@ from typing import Annotated, Self, TypeVar
 
 from fastapi import Depends, Request
 
+from seaward.client_address import get_client_key
 from seaward.providers.errors import ProviderError, ProviderPendingError
 from seaward.providers.gateway import ProviderGateway
 from seaward.providers.request import ProviderBatch, ProviderRequest, ProviderResult
@@ -130,9 +131,8 @@ class ProviderClient:
 
 
 async def create_provider_client(request: Request) -> ProviderClient:
-    client_address = request.client.host if request.client else "unknown"
     deadline = time.monotonic() + REQUEST_TIMEOUT_SECONDS
-    return ProviderClient(request.state.provider_gateway, client_address, deadline)
+    return ProviderClient(request.state.provider_gateway, get_client_key(request), deadline)
 
 
 ProviderClientDep = Annotated[ProviderClient, Depends(create_provider_client)]
