@@ -24,7 +24,7 @@ class MarineLife(ApiModel):
     year: int
     month: int
     """The month at the beach, from 1 to 12, that both lists cover."""
-    radius_km: float
+    radius_mi: int
     this_month: list[MarineSighting]
     past_years: list[MarineSighting] | None
     """Other species from earlier years: empty if `thisMonth` is long, null if the fetch failed."""

@@ -6,6 +6,7 @@ from seaward.marine_life.schemas import MarineLife, MarineSighting
 from seaward.providers import inaturalist
 from seaward.providers.client import ProviderClient
 from seaward.providers.errors import ProviderError
+from seaward.units import KM_PER_MILE
 
 MIN_SPECIES_COUNT_WITHOUT_PAST_YEARS = 8
 
@@ -26,7 +27,7 @@ async def get_marine_life(client: ProviderClient, beach: Beach) -> MarineLife:
     return MarineLife(
         year=today.year,
         month=today.month,
-        radius_km=inaturalist.SEARCH_RADIUS_KM,
+        radius_mi=round(inaturalist.SEARCH_RADIUS_KM / KM_PER_MILE),
         this_month=this_month,
         past_years=await _get_past_years(client, beach, today, this_month),
         source="iNaturalist",

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { useUnits } from '@/preferences/store';
+import { useNow } from '@/time/clock';
+import { formatAge } from '@/time/durations';
+import { Badge } from '@/ui/Badge';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { formatMeasurement, measureDistance } from '@/units/measurements';
+
+import type { MarineLife } from '../sightings';
+
+/** Unlike a reading, a month's reports do not turn stale within hours, so this is not a `Provenance`. */
+export function MarineLifeSource({ marineLife }: { marineLife: MarineLife }): ReactNode {
+  const now = useNow();
+  const searchRadius = formatMeasurement(measureDistance(marineLife.radiusMi, useUnits()));
+  return (
+    <Row isSpread>
+      <Text variant="caption" color="textSecondary">
+        {marineLife.source}, within {searchRadius} · {formatAge(Date.parse(marineLife.fetchedAt), now)}
+      </Text>
+      <Badge label="Observed" tone="accent" />
+    </Row>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { icons } from '@/ui/icons';
+import { openWebPage } from '@/ui/openWebPage';
+import { Skeleton } from '@/ui/Skeleton';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+import { formatPhotoCredit, formatReportCount, getDisplayName, type MarineSighting } from '../sightings';
+import { SpeciesPicture } from './SpeciesPicture';
+
+const PICTURE_SIZE = 88;
+
+export function SightingRow({ sighting }: { sighting: MarineSighting }): ReactNode {
+  const credit = formatPhotoCredit(sighting);
+  return (
+    <Touchable
+      role="link"
+      accessibilityHint="Opens the species page"
+      onPress={() => openWebPage(sighting.sourceUrl)}
+    >
+      <Card>
+        <View style={styles.summary}>
+          <SpeciesPicture sighting={sighting} size={PICTURE_SIZE} />
+          <View style={styles.names}>
+            <Text variant="heading" style={sighting.commonName === null && styles.scientificName}>
+              {getDisplayName(sighting)}
+            </Text>
+            {sighting.commonName !== null && (
+              <Text color="textSecondary" style={styles.scientificName}>
+                {sighting.scientificName}
+              </Text>
+            )}
+            <Text variant="label" style={styles.count}>
+              {formatReportCount(sighting.count)}
+            </Text>
+          </View>
+          <Icon symbol={icons.externalLink} size={16} />
+        </View>
+        <Text variant="caption" color="textSecondary">
+          {credit === null ? 'No openly licensed photo' : `Photo: ${credit}`}
+        </Text>
+      </Card>
+    </Touchable>
+  );
+}
+
+export function SightingRowSkeleton(): ReactNode {
+  return (
+    <Card>
+      <View style={styles.summary}>
+        <Skeleton width={PICTURE_SIZE} height={PICTURE_SIZE} />
+        <View style={[styles.names, styles.skeletonLines]}>
+          <Skeleton height={18} width="80%" />
+          <Skeleton height={14} width="60%" />
+        </View>
+      </View>
+      <Skeleton height={18} width="70%" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  names: { flex: 1 },
+  scientificName: { fontStyle: 'italic' },
+  count: { marginTop: spacing.xs },
+  skeletonLines: { gap: spacing.sm },
+});

@@ -1,0 +1,15 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { millisecondsInHour } from 'date-fns/constants';
+
+import { createBeachQuery } from '@/api/beachQuery';
+import { useApi } from '@/api/client';
+
+import type { MarineLife } from '../sightings';
+
+export function useMarineLife(beachId: string): UseQueryResult<MarineLife> {
+  return useQuery({
+    ...createBeachQuery(useApi(), beachId, 'marine-life'),
+    staleTime: millisecondsInHour,
+    refetchInterval: millisecondsInHour,
+  });
+}

@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { Beach } from '@/catalog/beaches';
+import { useNow } from '@/time/clock';
+import { formatDayAndTime } from '@/time/localTime';
+import { Text } from '@/ui/Text';
+
+import type { DisplayState } from '../hooks/useDisplayStates';
+import { formatRiskPeriod, getDefaultRiskLabel, RISK_COLORS } from '../presentation';
+import type { RiskNotice } from '../types';
+import { EmptyTile, NoticeTile } from './NoticeTile';
+import type { RetryableQuery } from './RetryButton';
+
+type RiskTileProps = {
+  beach: Beach;
+  /** The current period, or else the next one. */
+  risk: RiskNotice | undefined;
+  state: DisplayState;
+  query: RetryableQuery;
+};
+
+export function RiskTile({ beach, risk, state, query }: RiskTileProps): ReactNode {
+  const now = useNow();
+  if (!risk) {
+    const title = getDefaultRiskLabel(beach);
+    return <EmptyTile title={title} state={state} noneCaption="NWS · risk not known" query={query} />;
+  }
+  const isUpcoming = Date.parse(risk.starts) > now;
+  const hasLowerSubArea = risk.subAreas.some(({ level }) => level !== risk.severity);
+  return (
+    <NoticeTile title={risk.label} onPress={() => router.push(`/rip-current/${beach.id}`)}>
+      {isUpcoming && (
+        <Text variant="label">Not known now. {formatRiskPeriod(risk, now, beach.timeZone)}:</Text>
+      )}
+      <Text variant="subtitle" color={RISK_COLORS[risk.severity]}>
+        “{risk.headline}”
+      </Text>
+      {hasLowerSubArea && <Text variant="caption">Varies by area</Text>}
+      <Text variant="caption" color="textSecondary">
+        NWS · {formatDayAndTime(Date.parse(risk.issued), now, beach.timeZone)}
+      </Text>
+      {state !== 'current' && state !== 'loading' && (
+        <Text variant="captionStrong" color="notice">
+          May be out of date
+        </Text>
+      )}
+    </NoticeTile>
+  );
+}

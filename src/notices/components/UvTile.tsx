@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { useNow } from '@/time/clock';
+import { formatClockTime } from '@/time/localTime';
+import { Text } from '@/ui/Text';
+
+import { isInEffect } from '../activeNotices';
+import type { DisplayState } from '../hooks/useDisplayStates';
+import type { UvNotice } from '../types';
+import { EmptyTile, NoticeTile } from './NoticeTile';
+import type { RetryableQuery } from './RetryButton';
+
+const TITLE = 'UV index today';
+
+type UvTileProps = { uv: UvNotice | undefined; timeZone: string; state: DisplayState; query: RetryableQuery };
+
+export function UvTile({ uv, timeZone, state, query }: UvTileProps): ReactNode {
+  const now = useNow();
+  if (!uv || !isInEffect(uv, now)) {
+    // A reply that holds yesterday's index says nothing about today's.
+    const emptyState = uv && state === 'current' ? 'outdated' : state;
+    return <EmptyTile title={TITLE} state={emptyState} noneCaption="EPA · index not known" query={query} />;
+  }
+  return (
+    <NoticeTile title={TITLE}>
+      <Text variant="subtitle">
+        {uv.uvIndex}{' '}
+        <Text variant="label" color="textSecondary">
+          {uv.headline}
+        </Text>
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {uv.agency} · {uv.town} · {formatClockTime(Date.parse(uv.issued), timeZone).replaceAll(' ', '\u00A0')}
+      </Text>
+    </NoticeTile>
+  );
+}
