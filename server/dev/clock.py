@@ -6,7 +6,7 @@ from seaward.services import get_system_time
 
 
 class OffsetClock:
-    """Runs at normal speed from the time it was last set to."""
+    """The system time plus an offset, so it keeps running after `set_time`."""
 
     def __init__(self) -> None:
         self._offset = timedelta()

@@ -3,13 +3,14 @@
 from html import escape
 from typing import Annotated
 
-from fastapi import APIRouter, Header
+from fastapi import APIRouter, Depends, Header
 from fastapi.responses import HTMLResponse
 from pydantic import AwareDatetime
 from sqlmodel import col, delete
 
 from dev.clock import OffsetClock
 from dev.mailbox import Mailbox, MailboxMessage
+from dev.providers.controls import clear_caches_afterwards
 from seaward.accounts.models import RateLimitCounter
 from seaward.accounts.sign_in import CLIENT_RATE_LIMIT, EMAIL_RATE_LIMIT
 from seaward.dependencies import SessionDep
@@ -36,16 +37,18 @@ def render_mailbox(messages: list[MailboxMessage]) -> str:
 
 def create_dev_router(clock: OffsetClock, mailbox: Mailbox) -> APIRouter:
     router = APIRouter(prefix="/dev", include_in_schema=False)
+    # Values cached at the previous time would otherwise have negative or inflated ages.
+    clear_caches = Depends(clear_caches_afterwards, scope="function")
 
     @router.get("/clock")
     async def get_time() -> ClockState:
         return ClockState(now=clock())
 
-    @router.put("/clock", status_code=204)
+    @router.put("/clock", status_code=204, dependencies=[clear_caches])
     async def set_time(state: ClockState) -> None:
         clock.set_time(state.now)
 
-    @router.delete("/clock", status_code=204)
+    @router.delete("/clock", status_code=204, dependencies=[clear_caches])
     async def reset_time() -> None:
         clock.reset()
 

@@ -8,6 +8,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 2
+LOCK_TIMEOUT_SECONDS = 2
 # With the pool timeout, these libpq parameters bound the wait for an unreachable server.
 CONNECTION_PARAMETERS = {
     "connect_timeout": "2",
@@ -29,7 +30,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args=CONNECTION_PARAMETERS,
+        connect_args=CONNECTION_PARAMETERS | {"options": f"-c lock_timeout={LOCK_TIMEOUT_SECONDS}s"},
     )
 
 

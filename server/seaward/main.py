@@ -1,5 +1,6 @@
 """Assembles the application."""
 
+import logging
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from datetime import UTC
@@ -34,6 +35,8 @@ from seaward.tides.router import router as tides_router
 from seaward.visibility.router import router as visibility_router
 from seaward.websocket.router import router as websocket_router
 from seaward.websocket.schemas import build_message_schemas
+
+logger = logging.getLogger(__name__)
 
 ROUTERS = [
     health.router,
@@ -76,7 +79,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
 def create_app(settings: Settings, services: Services) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(_app: FastAPI) -> AsyncIterator[dict[str, Any]]:
-        load_beaches()
+        beaches = load_beaches()
         async with AsyncExitStack() as stack:
             engine = create_database_engine(settings.database_url)
             stack.push_async_callback(engine.dispose)
@@ -92,6 +95,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
             scheduler.start()
             stack.callback(scheduler.shutdown)
 
+            logger.info("Server process started", extra={"beach_count": len(beaches)})
             yield {
                 "settings": settings,
                 "services": services,

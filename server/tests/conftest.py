@@ -17,6 +17,8 @@ from seaward.database import create_database_engine, migrate_database
 from seaward.main import create_app
 from seaward.services import Services
 from seaward.settings import DatabaseSettings
+from tests.api import sign_in
+from tests.live_server import run_server
 
 hypothesis.settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=[hypothesis.HealthCheck.too_slow]
@@ -107,3 +109,20 @@ async def app(settings, services):
 async def client(app):
     async with httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://test") as client:
         yield client
+
+
+@pytest.fixture
+async def server_url(settings, services):
+    """A second instance of the app on a loopback port. It shares only the database with `client`."""
+    async with run_server(create_app(settings, services)) as url:
+        yield url
+
+
+@pytest.fixture
+async def member_headers(client, mailbox):
+    return await sign_in(client, mailbox, "member@example.com", first_name="Ana")
+
+
+@pytest.fixture
+async def other_member_headers(client, mailbox):
+    return await sign_in(client, mailbox, "other@example.com", first_name="Ben")

@@ -18,16 +18,20 @@ class TokenClaims:
     expires_at: datetime
 
 
+def load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
+
+
 def encode_token(secret: SecretStr, claims: TokenClaims) -> str:
     payload = {"sid": str(claims.session_id), "exp": claims.expires_at}
-    return jwt.encode(payload, secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_key(secret), ALGORITHM)
 
 
 def decode_token(secret: SecretStr, token: str, now: datetime) -> TokenClaims:
     try:
         # PyJWT would compare `exp` with the system time instead of `now`.
         payload = jwt.decode(
-            token, secret.get_secret_value(), [ALGORITHM], {"require": ["sid", "exp"], "verify_exp": False}
+            token, load_key(secret), [ALGORITHM], {"require": ["sid", "exp"], "verify_exp": False}
         )
     except jwt.InvalidTokenError:
         raise UnauthorizedError from None
