@@ -5,7 +5,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const LAYERS = [
   ...['app', 'shell', 'beach', 'settings', 'saved-beaches', 'compare', 'map', 'search', 'forecast'],
   ...['morning-alerts', 'visibility', 'sync', 'planner', 'account', 'summaries'],
-  ...['conditions', 'notices', 'tides', 'marine-life', 'sharing', 'readings', 'navigation'],
+  ...['conditions', 'notices', 'tides', 'marine-life', 'sharing', 'live-updates', 'readings', 'navigation'],
   ...['preferences', 'catalog', 'units', 'time', 'api', 'storage', 'platform', 'ui'],
 ];
 

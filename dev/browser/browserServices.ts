@@ -47,6 +47,7 @@ export function createBrowserServices(server: Pick<Services, 'apiUrl' | 'cacheSc
     connectivity,
     secureStore,
     dialogs,
+    reportCrash: console.error,
     TabNavigator: BrowserTabNavigator,
     stackOptions,
   };

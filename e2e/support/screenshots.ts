@@ -11,14 +11,14 @@ const VARIANTS = [
 
 /**
  * The browser has no system text size, so this scales the stylesheet's fonts by the limits in
- * src/ui/Text.tsx. The native header and tab bar scale little or not at all, and are left alone.
+ * src/ui/Text.tsx. The native header, the tab bar and labels inside charts scale little or not at all, and are left alone.
  */
 function enlargeText() {
   const style = document.createElement('style');
   style.id = 'large-text';
   const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]) as CSSStyleRule[];
   const exclusions =
-    ':not([data-testid=header-title] *, [data-testid=tab-bar] *, [data-testid=sample-data-mark] *)';
+    ':not([data-testid=header-title] *, [data-testid=tab-bar] *, [data-testid=sample-data-mark] *, [role=img] *, [role=slider] *)';
   for (const rule of rules.filter((rule) => rule.selectorText?.startsWith('.r-fontSize'))) {
     const size = parseFloat(rule.style.fontSize);
     const scaledSize = size * (size >= 34 ? 1.3 : size >= 22 ? 1.5 : 2);

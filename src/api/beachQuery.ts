@@ -1,4 +1,4 @@
-import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
+import type { UseQueryOptions } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import { createBeachQueryKey } from './queryClient';
@@ -17,19 +17,25 @@ type BeachReply<Resource extends BeachResource> = paths[Extract<
 
 export type BeachQueryOptions<Reply> = UseQueryOptions<Reply, Error, Reply, string[]>;
 
-/** The query for `GET /beaches/{beachId}/{resource}`, typed from the OpenAPI file and kept for offline use. */
+/** Calls `GET /beaches/{beachId}/{resource}`. The reply's type comes from the OpenAPI file. */
+export async function fetchBeachResource<Resource extends BeachResource>(
+  api: AxiosInstance,
+  beachId: string,
+  resource: Resource,
+  params?: Record<string, string>,
+): Promise<BeachReply<Resource>> {
+  const { data } = await api.get<BeachReply<Resource>>(`/beaches/${beachId}/${resource}`, { params });
+  return data;
+}
+
+/** The query for one of a beach's public resources, which is kept on the device for offline use. */
 export function createBeachQuery<Resource extends BeachResource>(
   api: AxiosInstance,
   beachId: string,
   resource: Resource,
 ): BeachQueryOptions<BeachReply<Resource>> {
-  return queryOptions({
+  return {
     queryKey: createBeachQueryKey(beachId, resource),
-    async queryFn() {
-      const { data } = await api.get<BeachReply<Resource>>(
-        `/beaches/${encodeURIComponent(beachId)}/${resource}`,
-      );
-      return data;
-    },
-  });
+    queryFn: () => fetchBeachResource(api, beachId, resource),
+  };
 }

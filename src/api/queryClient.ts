@@ -10,7 +10,7 @@ import { getErrorStatus } from './client';
 /** Raise this when a reply's shape changes. Entries of another version are discarded. */
 const CACHE_FORMAT_VERSION = 1;
 const MAX_CACHE_AGE_MS = 30 * millisecondsInDay;
-const REFRESH_INTERVAL_MS = 5 * millisecondsInMinute;
+export const REFRESH_INTERVAL_MS = 5 * millisecondsInMinute;
 
 /** Queries under this key prefix are kept on the device for offline use. */
 const PERSISTED_KEY = 'beaches';

@@ -7,7 +7,7 @@ import { Text } from '@/ui/Text';
 /** The native header has a fixed height, so its text grows only a little. */
 const MAX_HEADER_TEXT_SCALE = 1.15;
 /** The width of one header button with its margins. */
-const BUTTON_SLOT_WIDTH = 64;
+const BUTTON_SLOT_WIDTH = 60;
 
 type HeaderTitleProps = { title: string; subtitle?: string; buttonCount?: number };
 

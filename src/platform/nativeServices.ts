@@ -1,4 +1,5 @@
 import { nativeConnectivity } from './connectivity';
+import { reportCrash } from './crashReports';
 import { nativeDialogs } from './dialogs';
 import { nativeLocation } from './location';
 import { NativeTabNavigator } from './NativeTabNavigator';
@@ -12,6 +13,7 @@ export function createNativeServices(server: Pick<Services, 'apiUrl' | 'cacheSco
     connectivity: nativeConnectivity,
     secureStore: nativeSecureStore,
     dialogs: nativeDialogs,
+    reportCrash,
     TabNavigator: NativeTabNavigator,
   };
 }

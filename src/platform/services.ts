@@ -42,6 +42,8 @@ export type Services = {
   connectivity: ConnectivityService;
   secureStore: SecureStoreService;
   dialogs: DialogService;
+  /** Reports an error that the error boundary caught. */
+  reportCrash: (error: Error) => void;
   TabNavigator: ComponentType<{ tabs: Tab[] }>;
   /** Options that the stack navigator adds to every screen. */
   stackOptions?: NativeStackNavigationOptions;

@@ -15,7 +15,7 @@ const KIND_LABELS: Record<ReadingKind, string> = {
   predicted: 'Predicted',
 };
 
-type ProvenanceProps = {
+export type ProvenanceProps = {
   kind: ReadingKind;
   source: string;
   /** ISO 8601 time from which the age counts. */

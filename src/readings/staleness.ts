@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Schemas } from '@/api/types';
 
-export type ReadingKind = Schemas['Reading']['kind'];
+export type ReadingKind = Schemas['ReadingKind'];
 
 /** Predicted tides come from astronomy, so they never turn stale. */
 const MAX_FRESH_AGE_MS: Record<ReadingKind, number> = {

@@ -5,6 +5,7 @@ import { getSavedBeachIds } from '@/preferences/store';
 import { startClock } from '@/time/clock';
 
 import { AppFrame } from './AppFrame';
+import { BackgroundTasks } from './BackgroundTasks';
 import { RootStack } from './RootStack';
 import { StoredDataGate } from './StoredDataGate';
 
@@ -16,6 +17,7 @@ export function AppShell(): ReactNode {
       <StoredDataGate>
         <ApiProvider getPinnedBeachIds={getSavedBeachIds}>
           <RootStack />
+          <BackgroundTasks />
         </ApiProvider>
       </StoredDataGate>
     </AppFrame>

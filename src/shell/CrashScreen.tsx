@@ -1,6 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 
+import { useServices } from '@/platform/services';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { icons } from '@/ui/icons';
@@ -8,7 +9,9 @@ import { Screen } from '@/ui/Screen';
 
 import { AppFrame } from './AppFrame';
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { reportCrash } = useServices();
+  useEffect(() => reportCrash(error), [error, reportCrash]);
   return (
     <AppFrame>
       <Screen>

@@ -1,11 +1,20 @@
-import { type ReactNode, useState } from 'react';
-import { RefreshControl, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import {
+  RefreshControl,
+  type RefreshControlProps,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useColors } from './theme';
 
 /** The pull-to-refresh control of a scroll view. It spins until `onRefresh` settles. */
-export function useRefreshControl(onRefresh?: () => Promise<unknown>): ScrollViewProps['refreshControl'] {
+export function useRefreshControl(
+  onRefresh?: () => Promise<unknown>,
+  appearance?: Pick<RefreshControlProps, 'tintColor' | 'progressViewOffset'>,
+): ScrollViewProps['refreshControl'] {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
@@ -15,6 +24,7 @@ export function useRefreshControl(onRefresh?: () => Promise<unknown>): ScrollVie
       tintColor={colors.textSecondary}
       colors={[colors.accent]}
       progressBackgroundColor={colors.card}
+      {...appearance}
       onRefresh={() => {
         setIsRefreshing(true);
         void onRefresh().finally(() => setIsRefreshing(false));
@@ -23,7 +33,7 @@ export function useRefreshControl(onRefresh?: () => Promise<unknown>): ScrollVie
   );
 }
 
-type ScreenProps = ScrollViewProps & { onRefresh?: () => Promise<unknown> };
+type ScreenProps = ScrollViewProps & { onRefresh?: () => Promise<unknown>; ref?: Ref<ScrollView> };
 
 /** A scrolling column of cards that stays clear of the home bar, the tab bar and the keyboard. */
 export function Screen({ onRefresh, contentContainerStyle, ...props }: ScreenProps): ReactNode {

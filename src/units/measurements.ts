@@ -21,6 +21,10 @@ function createMeasurement(value: number, fractionDigits: number, unit: string):
   return { value: Number(value.toFixed(fractionDigits)).toFixed(fractionDigits).replace('-', '−'), unit };
 }
 
+export function convertCelsiusToFahrenheit(celsius: number): number {
+  return (celsius * 9) / 5 + 32;
+}
+
 export function measureTemperature(fahrenheit: number | null, units: Units): Measurement | null {
   if (fahrenheit === null) return null;
   if (units.temperatureUnit === 'fahrenheit') return createMeasurement(fahrenheit, 0, '°F');
@@ -45,9 +49,13 @@ export function measureDistance(miles: number | null, units: Units): Measurement
   return createMeasurement(distance, distance < 10 && !Number.isInteger(distance) ? 1 : 0, unit);
 }
 
+export function measurePercentage(percent: number | null): Measurement | null {
+  return percent === null ? null : createMeasurement(percent, 0, '%');
+}
+
 /** "2.3 ft" or "72°F", or "Not known" for null. */
 export function formatMeasurement(measurement: Measurement | null): string {
   if (!measurement) return UNKNOWN_TEXT;
   const { value, unit } = measurement;
-  return unit.startsWith('°') ? `${value}${unit}` : `${value} ${unit}`;
+  return /^[°%]/.test(unit) ? `${value}${unit}` : `${value} ${unit}`;
 }

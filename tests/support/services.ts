@@ -17,6 +17,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       deleteItem: async (key) => void secureItems.delete(key),
     },
     dialogs: { confirm: jest.fn(async () => true), shareText: jest.fn(async () => {}) },
+    reportCrash: jest.fn(),
     TabNavigator: NativeTabNavigator,
     ...overrides,
   };

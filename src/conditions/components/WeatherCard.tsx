@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+
+import type { Beach } from '@/catalog/beaches';
+import { useConditions } from '@/conditions/queries';
+import { getReadingValue } from '@/conditions/readings';
+import { useUnits } from '@/preferences/store';
+import { MeasuredValue } from '@/readings/MeasuredValue';
+import type { IconSymbol } from '@/ui/icons';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+import { measurePercentage, measureTemperature } from '@/units/measurements';
+
+import { LabeledValue } from './LabeledValue';
+import { ReadingCard } from './ReadingCard';
+import { ReadingSources } from './ReadingSources';
+
+const SUBJECT = 'the weather';
+const WEATHER_ICON: IconSymbol = { ios: 'cloud.sun', android: 'partly_cloudy_day' };
+
+function ThunderValue({ thunder }: { thunder: number | null }): ReactNode {
+  if (thunder === null) return <MeasuredValue measurement={null} size="value" />;
+  return (
+    <Text variant="heading" color={thunder ? 'notice' : 'text'}>
+      {thunder ? 'Forecast' : 'Not forecast'}
+    </Text>
+  );
+}
+
+export function WeatherCard({ beach }: { beach: Beach }): ReactNode {
+  const query = useConditions(beach.id);
+  const units = useUnits();
+  return (
+    <ReadingCard
+      icon={WEATHER_ICON}
+      title="Weather this hour"
+      subject={SUBJECT}
+      query={query}
+      contentHeight={86}
+    >
+      {({ readings }) => (
+        <>
+          <Row>
+            <LabeledValue label="Air">
+              <MeasuredValue
+                size="value"
+                measurement={measureTemperature(getReadingValue(readings, 'air_temp'), units)}
+              />
+            </LabeledValue>
+            <LabeledValue label="Rain chance">
+              <MeasuredValue
+                size="value"
+                measurement={measurePercentage(getReadingValue(readings, 'rain_chance'))}
+              />
+            </LabeledValue>
+            <LabeledValue label="Thunderstorms">
+              <ThunderValue thunder={getReadingValue(readings, 'thunder')} />
+            </LabeledValue>
+          </Row>
+          <ReadingSources metrics={['air_temp', 'rain_chance', 'thunder']} subject={SUBJECT} query={query} />
+        </>
+      )}
+    </ReadingCard>
+  );
+}
