@@ -45,19 +45,29 @@ def resolve_period_ranges(labels: list[str], issued: datetime) -> list[LocalRang
             ranges.append(None)  # A holiday is dated by its predecessor, whose date is unknown.
             continue
         previous = next(filter(None, reversed(ranges)), None)
-        ranges.append(_resolve_label(label, issued, previous))
+        if not ranges and _starts_with_night_in_progress(labels, issued):
+            ranges.append(_build_night_range(issued.date() - ONE_DAY))
+        else:
+            ranges.append(_resolve_label(label, issued.date(), previous))
     nights = [each for each in ranges if each and each.starts.time() == NIGHT_START]
     return [each and _exclude_nights(each, nights) for each in ranges]
 
 
-def _resolve_label(label: str, issued: datetime, previous: LocalRange | None) -> LocalRange | None:
-    issue_date = issued.date()
+def _starts_with_night_in_progress(labels: list[str], issued: datetime) -> bool:
+    """After midnight, "TONIGHT" is the night that is ending if the day of the issue follows it."""
+    return (
+        issued.time() < NIGHT_END
+        and ISSUE_NIGHT_LABEL.fullmatch(labels[0]) is not None
+        and labels[1:2] in (["TODAY"], [WEEKDAYS[issued.weekday()]])
+    )
+
+
+def _resolve_label(label: str, issue_date: date, previous: LocalRange | None) -> LocalRange | None:
     previous_date = previous.last_date if previous else issue_date
     if ISSUE_DAY_LABEL.fullmatch(label):
         return _build_day_range(issue_date)
     if ISSUE_NIGHT_LABEL.fullmatch(label):
-        is_night_in_progress = previous is None and issued.time() < NIGHT_END
-        return _build_night_range(issue_date - ONE_DAY if is_night_in_progress else issue_date)
+        return _build_night_range(issue_date)
     if HOLIDAY_LABEL.fullmatch(label):
         return _build_day_range(previous_date + ONE_DAY)
     if match := WEEKDAY_LABEL.fullmatch(label):
