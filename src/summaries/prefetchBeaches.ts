@@ -2,8 +2,9 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { type BeachQueryOptions, createBeachQuery } from '@/api/beachQuery';
+import type { BeachQueryOptions } from '@/api/beachQuery';
 import { createConditionsQuery, createForecastQuery } from '@/conditions/queries';
+import { createNoticesQuery } from '@/notices/hooks/useNotices';
 import { createTidesQuery } from '@/tides/queries';
 
 /** Lets the first screen load and paint before any background request starts. */
@@ -39,7 +40,7 @@ export async function prefetchBeaches(
   for (const beachId of beachIds) {
     if (signal.aborted) return;
     await Promise.all([
-      refreshStoredCopy(queryClient, createBeachQuery(api, beachId, 'notices'), millisecondsInHour / 2),
+      refreshStoredCopy(queryClient, createNoticesQuery(api, beachId), millisecondsInHour / 2),
       refreshStoredCopy(queryClient, createConditionsQuery(api, beachId), millisecondsInHour / 2),
       refreshStoredCopy(queryClient, createForecastQuery(api, beachId), millisecondsInHour),
       refreshStoredCopy(queryClient, createTidesQuery(api, beachId), 6 * millisecondsInHour),

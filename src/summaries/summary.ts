@@ -2,6 +2,8 @@ import type { Schemas } from '@/api/types';
 
 export type BeachSummary = Schemas['BeachSummary'];
 
+const SHOWN_METRICS: Schemas['Metric'][] = ['water_temp', 'wave_height', 'wind_speed'];
+
 /** Whether the source gave no answer, as opposed to answering that it has no value. */
 export function isUnanswered({ status }: Schemas['Provenance']): boolean {
   return status === 'failed' || status === 'pending';
@@ -10,4 +12,10 @@ export function isUnanswered({ status }: Schemas['Provenance']): boolean {
 /** Whether the hours lack waves or wind because a source gave no answer. */
 export function isForecastUnanswered({ series }: BeachSummary): boolean {
   return [series.waveHeight, series.windSpeed, series.windGust].some(isUnanswered);
+}
+
+/** Whether a retry could add a value that Saved or Compare shows. */
+export function hasUnansweredSource(summary: BeachSummary): boolean {
+  const readings = summary.readings.filter(({ metric }) => SHOWN_METRICS.includes(metric));
+  return isForecastUnanswered(summary) || readings.some(isUnanswered);
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { TabPage } from '@/ui/TabPage';
+import { SavedScreen } from '@/saved-beaches/components/SavedScreen';
 
 export default function SavedRoute(): ReactNode {
-  return <TabPage title="Saved">{null}</TabPage>;
+  return <SavedScreen />;
 }

@@ -1,4 +1,10 @@
-import { useQueries, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useApi } from '@/api/client';
 import { createBeachQueryKey } from '@/api/queryClient';
@@ -43,13 +49,19 @@ export function useSummaries(beachIds: readonly string[]): SummaryState[] {
   });
 }
 
-/** Returns the function that requests the summaries of `beachIds` again. */
-export function useRefreshSummaries(beachIds: readonly string[]): () => Promise<unknown> {
+/** Requests the summaries of `beachIds` again. The result serves as the `query` of InlineFailure. */
+export function useSummaryRefresh(beachIds: readonly string[]): {
+  isFetching: boolean;
+  refetch: () => Promise<unknown>;
+} {
   const queryClient = useQueryClient();
-  return () =>
-    Promise.all(
-      beachIds.map((beachId) =>
-        queryClient.refetchQueries({ queryKey: createBeachQueryKey(beachId, 'summary') }),
+  const { isPending, mutateAsync } = useMutation({
+    mutationFn: () =>
+      Promise.all(
+        beachIds.map((beachId) =>
+          queryClient.refetchQueries({ queryKey: createBeachQueryKey(beachId, 'summary') }),
+        ),
       ),
-    );
+  });
+  return { isFetching: isPending, refetch: () => mutateAsync() };
 }

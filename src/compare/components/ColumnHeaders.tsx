@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Beach } from '@/catalog/beaches';
+import { CARD_PADDING, COLUMN_GAP } from '@/compare/layout';
+import { Text } from '@/ui/Text';
+import { MIN_TARGET_SIZE, spacing } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+const MAX_WORD_COUNT = 3;
+
+/** A name as separate words, so that a word wider than its column shrinks instead of breaking. */
+function splitName(name: string): string[] {
+  const words = name.split(' ');
+  if (words.length <= MAX_WORD_COUNT) return words;
+  return `${words.slice(0, MAX_WORD_COUNT).join(' ')}…`.split(' ');
+}
+
+/** The beaches' names above their columns. Each opens its beach. */
+export function ColumnHeaders({ beaches, isNarrow }: { beaches: Beach[]; isNarrow: boolean }): ReactNode {
+  return (
+    <View style={styles.headers}>
+      {beaches.map((beach) => (
+        <Touchable
+          key={beach.id}
+          aria-label={`${beach.name}, ${beach.state}`}
+          style={styles.header}
+          onPress={() => router.push(`/beaches/${beach.id}`)}
+        >
+          <View style={styles.words}>
+            {splitName(beach.name).map((word, index) => (
+              <Text
+                key={index}
+                variant={isNarrow ? 'captionStrong' : 'label'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                minimumFontScale={0.75}
+              >
+                {word}
+              </Text>
+            ))}
+          </View>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {isNarrow ? beach.state : beach.town}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headers: {
+    flexDirection: 'row',
+    gap: COLUMN_GAP,
+    paddingHorizontal: spacing.lg + CARD_PADDING,
+    paddingVertical: spacing.xs,
+  },
+  header: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'flex-end' },
+  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+});

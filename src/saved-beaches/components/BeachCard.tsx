@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOffline } from '@/api/connection';
+import { type Beach, formatBeachLocation } from '@/catalog/beaches';
+import { findReading } from '@/conditions/readings';
+import { useUnits } from '@/preferences/store';
+import { InlineFailure } from '@/readings/LoadFailure';
+import { SourceProvenance } from '@/readings/SourceProvenance';
+import { createRowActionProps } from '@/saved-beaches/listActions';
+import { useSummary } from '@/summaries/hooks/useSummaries';
+import { hasUnansweredSource } from '@/summaries/summary';
+import { Card } from '@/ui/Card';
+import { playImpactHaptic } from '@/ui/haptics';
+import { Row } from '@/ui/Row';
+import { Skeleton } from '@/ui/Skeleton';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+import { measureHeight, measureTemperature } from '@/units/measurements';
+
+import { RowOutlook, RowOutlookSkeleton } from './RowOutlook';
+import { RowValue } from './RowValue';
+
+/** A press this long starts a drag, and no longer opens the beach. */
+export const LONG_PRESS_DELAY_MS = 300;
+
+function LoadingLines(): ReactNode {
+  return (
+    <>
+      <RowOutlookSkeleton />
+      <View style={styles.sourceSkeletons}>
+        <Skeleton height={10} width="76%" />
+        <Skeleton height={10} width="70%" />
+      </View>
+    </>
+  );
+}
+
+export function BeachCard({ beach }: { beach: Beach }): ReactNode {
+  const units = useUnits();
+  const isOffline = useIsOffline();
+  const query = useSummary(beach.id);
+  const { summary, isLoading } = query;
+  const waterTemp = findReading(summary?.readings, 'water_temp');
+  const waveHeight = findReading(summary?.readings, 'wave_height');
+  const hasFailed = !isLoading && !isOffline && (!summary || hasUnansweredSource(summary));
+
+  return (
+    <Card testID={`saved-beach-${beach.id}`} style={styles.card}>
+      <Touchable
+        style={styles.content}
+        delayLongPress={LONG_PRESS_DELAY_MS}
+        onLongPress={playImpactHaptic}
+        onPress={() => router.push(`/beaches/${beach.id}`)}
+        {...createRowActionProps(beach.id)}
+      >
+        <Row style={styles.header}>
+          <View style={styles.names}>
+            <Text variant="heading">{beach.name}</Text>
+            <Text color="textSecondary">{formatBeachLocation(beach)}</Text>
+          </View>
+          <Row style={styles.values}>
+            <RowValue
+              label="Water"
+              measurement={measureTemperature(waterTemp?.value ?? null, units)}
+              isLoading={isLoading}
+            />
+            <RowValue
+              label="Waves"
+              measurement={measureHeight(waveHeight?.value ?? null, units)}
+              isLoading={isLoading}
+            />
+          </Row>
+        </Row>
+        {summary && <RowOutlook beach={beach} summary={summary} />}
+        {(waterTemp?.observedAt ?? waveHeight?.observedAt) && (
+          <View>
+            <SourceProvenance of={waterTemp} subject="Water" layout="line" />
+            <SourceProvenance of={waveHeight} subject="Waves" layout="line" />
+          </View>
+        )}
+        {!summary && isLoading && <LoadingLines />}
+        {!summary && !isLoading && isOffline && (
+          <Text color="textSecondary">Loads when you’re back online.</Text>
+        )}
+      </Touchable>
+      {hasFailed && (
+        <View style={styles.failure}>
+          <InlineFailure subject={summary ? 'some values' : 'this beach'} query={query} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 0, gap: 0 },
+  content: { padding: spacing.lg, paddingVertical: 14, gap: 6 },
+  header: { alignItems: 'flex-start' },
+  // The values move to a line of their own when they would leave the name less than this share.
+  names: { flexGrow: 1, flexBasis: '40%', gap: 2, paddingTop: 2 },
+  values: { columnGap: spacing.lg, maxWidth: '100%' },
+  sourceSkeletons: { height: 36, justifyContent: 'space-around' },
+  failure: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
