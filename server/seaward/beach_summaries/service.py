@@ -11,6 +11,7 @@ from seaward.catalog import Beach, load_beaches
 from seaward.conditions.beach_series import load_beach_series
 from seaward.conditions.observations import find_observed_water_temp
 from seaward.conditions.primary_model import prefetch_forecasts
+from seaward.conditions.schemas import ReadingStatus
 from seaward.conditions.service import build_forecast, build_readings, has_incomplete_source
 from seaward.local_days import list_local_days
 from seaward.notices.service import get_notice_summaries
@@ -50,12 +51,11 @@ async def _get_result(client: ProviderClient, beach_id: str, beach: Beach | None
     if beach is None:
         return BeachSummaryResult(beach_id=beach_id, status=BeachSummaryStatus.UNKNOWN, summary=None)
     summary = await _build_summary(client, beach)
-    if not client.pending_urls:
-        return BeachSummaryResult(beach_id=beach_id, status=BeachSummaryStatus.READY, summary=summary)
-    lacks_forecast = has_incomplete_source([summary.series.wave_height, summary.series.wind_speed])
-    return BeachSummaryResult(
-        beach_id=beach_id, status=BeachSummaryStatus.PENDING, summary=None if lacks_forecast else summary
-    )
+    if client.pending_urls and has_incomplete_source([summary.series.wave_height, summary.series.wind_speed]):
+        return BeachSummaryResult(beach_id=beach_id, status=BeachSummaryStatus.PENDING, summary=None)
+    is_pending = client.pending_urls or any(each.status == ReadingStatus.PENDING for each in summary.readings)
+    status = BeachSummaryStatus.PENDING if is_pending else BeachSummaryStatus.READY
+    return BeachSummaryResult(beach_id=beach_id, status=status, summary=summary)
 
 
 async def _build_summary(client: ProviderClient, beach: Beach) -> BeachSummary:

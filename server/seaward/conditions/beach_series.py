@@ -17,8 +17,7 @@ BeachSeries = dict[Metric, SourcedSeries]
 
 
 async def load_beach_series(client: ProviderClient, beach: Beach) -> BeachSeries:
-    primary_client = client.with_timeout(client.remaining_seconds * PRIMARY_TIME_SHARE)
-    candidates = await load_primary_series(primary_client, beach)
+    candidates = await load_primary_series(client.with_time_share(PRIMARY_TIME_SHARE), beach)
 
     now = client.get_current_time()
     backup_metrics: list[Metric] = [

@@ -33,7 +33,7 @@ MAX_WATER_TEMP_DISTANCE_MI = 15
 MAX_WATER_TEMP_AGE = timedelta(hours=3)
 MAX_REPORT_SPAN = timedelta(hours=2)
 MAX_STATION_CLOCK_ERROR = timedelta(minutes=15)
-OBSERVATION_TIMEOUT_SECONDS = 2.5
+OBSERVATION_TIME_SHARE = 0.6
 
 
 @dataclass(frozen=True)
@@ -119,7 +119,7 @@ async def _observe(
     """
     if not stations:
         return []
-    client = client.with_timeout(OBSERVATION_TIMEOUT_SECONDS)
+    client = client.with_time_share(OBSERVATION_TIME_SHARE)
     latest = await client.fetch_or_none(build_latest_request(client.settings))
 
     def get_latest_report(station: NearbyStation) -> StationReport:
@@ -132,8 +132,10 @@ async def _observe(
             return Observation(station, report, fetched_at, has_failed=False)
         history = await client.fetch_or_none(build_history_request(client.settings, station.id))
         if history and history.value:
-            report, fetched_at = merge_reports([report, history.value]), history.fetched_at
-        return Observation(station, report, fetched_at, has_failed=history is None or history.refresh_failed)
+            merged_report = merge_reports([report, history.value])
+            return Observation(station, merged_report, history.fetched_at, history.refresh_failed)
+        has_failed = any(result is None or result.refresh_failed for result in (latest, history))
+        return Observation(station, report, fetched_at, has_failed)
 
     last_index = next(
         (index for index, each in enumerate(stations) if is_sufficient(get_latest_report(each))),

@@ -29,7 +29,7 @@ class ProviderClient:
     deadline: float
     """In `time.monotonic()` seconds. It is shared by all fetches, so sequential calls cannot add up."""
     pending_urls: set[str] = field(default_factory=set)
-    """The requests that raised `ProviderPendingError`."""
+    """The awaited requests that had no reply by the deadline."""
 
     @classmethod
     def create_for_job(cls, gateway: ProviderGateway, timeout_seconds: float) -> Self:
@@ -51,6 +51,10 @@ class ProviderClient:
         """A client whose deadline is at most `seconds` from now."""
         return replace(self, deadline=min(self.deadline, time.monotonic() + seconds))
 
+    def with_time_share(self, share: float) -> Self:
+        """A client that may use `share` of the remaining time."""
+        return self.with_timeout(self.remaining_seconds * share)
+
     def fork(self) -> Self:
         """A client with the same deadline and its own `pending_urls`."""
         return replace(self, pending_urls=set())
@@ -64,24 +68,16 @@ class ProviderClient:
         in the background. An older one is returned only if the refresh fails or times out.
         With `wait=False` the provider's reply is never awaited.
         """
-        refresh = None
-        if self._needs_refresh(request, max_age):
-            await self._wait_for(self.gateway.start_load([request]))
-        if self._needs_refresh(request, max_age):
-            refresh = self.gateway.start_refresh(request, self.client_address)
-        has_waited = False
-        if refresh and wait and not self._can_skip_wait(request, max_age):
-            await self._wait_for({refresh})
-            has_waited = True
-
+        has_timed_out = not await self._update_cache(request, max_age, wait)
         entry = self.gateway.cache.get_from_memory(request, self.get_current_time())
         failure = self.gateway.get_failure(request)
         if entry:
-            refresh_failed = (has_waited or failure is not None) and self._needs_refresh(request, max_age)
+            refresh_failed = (has_timed_out or failure is not None) and self._needs_refresh(request, max_age)
             return ProviderResult(entry.value, entry.fetched_at, refresh_failed)
         if failure:
             raise ProviderError(failure.message)
-        self.pending_urls.add(request.url)
+        if wait:
+            self.pending_urls.add(request.url)
         raise ProviderPendingError(f"{request.provider.name}: no reply before the deadline")
 
     async def fetch_or_none(self, request: ProviderRequest[T]) -> ProviderResult[T] | None:
@@ -108,6 +104,19 @@ class ProviderClient:
             batch = build_batch(list(due_requests))
             self.gateway.start_batch_refresh(list(due_requests.values()), batch, self.client_address)
 
+    async def _update_cache(self, request: ProviderRequest[T], max_age: timedelta | None, wait: bool) -> bool:
+        """Try PostgreSQL, then the provider. Return False if the deadline passed first."""
+        if not self._needs_refresh(request, max_age):
+            return True
+        if not await self._wait_for(self.gateway.start_load([request])):
+            return False
+        if not self._needs_refresh(request, max_age):
+            return True
+        refresh = self.gateway.start_refresh(request, self.client_address)
+        if refresh is None or not wait or self._can_skip_wait(request, max_age):
+            return True
+        return await self._wait_for({refresh})
+
     def _needs_refresh(self, request: ProviderRequest[T], max_age: timedelta | None = None) -> bool:
         now = self.get_current_time()
         entry = self.gateway.cache.get_from_memory(request, now)
@@ -125,9 +134,10 @@ class ProviderClient:
             max_age = request.get_lifetime(entry.value) * DEFAULT_MAX_AGE_IN_LIFETIMES
         return now - entry.fetched_at < max_age
 
-    async def _wait_for(self, tasks: set[asyncio.Task[None]]) -> None:
+    async def _wait_for(self, tasks: set[asyncio.Task[None]]) -> bool:
         if tasks:
             await asyncio.wait(tasks, timeout=self.remaining_seconds)
+        return all(task.done() for task in tasks)
 
 
 async def create_provider_client(request: Request) -> ProviderClient:

@@ -22,7 +22,7 @@ OPEN_METEO_METADATA = Provider(
 
 METADATA_LIFETIME = timedelta(minutes=10)
 PROPAGATION_DELAY = timedelta(minutes=10)
-METADATA_TIMEOUT_SECONDS = 1
+METADATA_TIME_SHARE = 0.4
 
 
 class WeatherModel(StrEnum):
@@ -68,7 +68,7 @@ def build_metadata_request(settings: Settings, model: WeatherModel) -> ProviderR
 
 async def fetch_run_times(client: ProviderClient) -> RunTimes:
     """Return the run times that are known. Models whose metadata is unavailable are left out."""
-    client = client.with_timeout(METADATA_TIMEOUT_SECONDS)
+    client = client.with_time_share(METADATA_TIME_SHARE)
     results = await asyncio.gather(
         *(client.fetch_or_none(build_metadata_request(client.settings, model)) for model in WeatherModel)
     )
