@@ -1,6 +1,8 @@
 import type { Units } from '@/units/measurements';
 
-import { DEFAULT_ALERT_TIME, type Limits, MAX_SAVED_BEACH_COUNT, type SavedBeach } from './model';
+import { selectChangedFields } from './changes';
+import { type Limits, MAX_SAVED_BEACH_COUNT, type SavedBeach } from './model';
+import { recordChange } from './queue';
 import { getSavedBeachIds, userDataState } from './store';
 
 const MAX_RECENT_BEACH_COUNT = 8;
@@ -9,43 +11,58 @@ const MAX_RECENT_BEACH_COUNT = 8;
 export function saveBeach(beachId: string): boolean {
   if (getSavedBeachIds().includes(beachId)) return true;
   if (userDataState.savedBeaches.length >= MAX_SAVED_BEACH_COUNT) return false;
-  userDataState.savedBeaches.push({ beachId, alertEnabled: false, alertLocalTime: DEFAULT_ALERT_TIME });
+  recordChange(userDataState, { type: 'saveBeach', beachId });
   return true;
 }
 
 /** Removes a saved beach. Returns the function that restores it, with its position and alert. */
 export function removeSavedBeach(beachId: string): () => void {
+  const { ownerId, savedBeaches } = userDataState;
   const index = getSavedBeachIds().indexOf(beachId);
-  const [removedBeach] = index === -1 ? [] : userDataState.savedBeaches.splice(index, 1);
+  const removedBeach = savedBeaches[index];
+  if (removedBeach) recordChange(userDataState, { type: 'removeBeach', beachId });
   return () => {
-    if (!removedBeach || getSavedBeachIds().includes(beachId)) return;
-    userDataState.savedBeaches.splice(index, 0, removedBeach);
+    if (!removedBeach || userDataState.ownerId !== ownerId || getSavedBeachIds().includes(beachId)) return;
+    const previousBeachId = getSavedBeachIds().slice(0, index).at(-1) ?? null;
+    recordChange(userDataState, { type: 'saveBeach', beachId });
+    moveSavedBeach(beachId, previousBeachId);
+    updateAlert(beachId, removedBeach);
   };
 }
 
 /** Moves a saved beach directly after `previousBeachId`, or to the top for null. */
 export function moveSavedBeach(beachId: string, previousBeachId: string | null): void {
-  const movedBeaches = userDataState.savedBeaches.filter((beach) => beach.beachId === beachId);
-  const otherBeaches = userDataState.savedBeaches.filter((beach) => beach.beachId !== beachId);
-  const index = otherBeaches.findIndex((beach) => beach.beachId === previousBeachId) + 1;
-  userDataState.savedBeaches = otherBeaches.toSpliced(index, 0, ...movedBeaches);
+  recordChange(userDataState, { type: 'moveBeach', beachId, previousBeachId });
 }
+
+// An update records only the fields that differ, so that it keeps another device's edits of the others.
 
 export function updateAlert(beachId: string, alert: Partial<Omit<SavedBeach, 'beachId'>>): void {
   const savedBeach = userDataState.savedBeaches.find((beach) => beach.beachId === beachId);
-  if (savedBeach) Object.assign(savedBeach, alert);
+  if (!savedBeach) return;
+  recordChange(userDataState, {
+    type: 'updateAlert',
+    beachId,
+    fields: selectChangedFields(savedBeach, alert),
+  });
 }
 
 export function updateLimits(limits: Partial<Limits>): void {
-  Object.assign(userDataState.limits, limits);
+  recordChange(userDataState, {
+    type: 'updateLimits',
+    fields: selectChangedFields(userDataState.limits, limits),
+  });
+}
+
+export function updateUnits(units: Partial<Units>): void {
+  recordChange(userDataState, {
+    type: 'updateUnits',
+    fields: selectChangedFields(userDataState.units, units),
+  });
 }
 
 export function setCustomLimits(limits: Limits): void {
   userDataState.customLimits = { ...limits };
-}
-
-export function updateUnits(units: Partial<Units>): void {
-  Object.assign(userDataState.units, units);
 }
 
 export function addRecentBeach(beachId: string): void {

@@ -5,11 +5,9 @@ import { LENGTH_UNITS, TEMPERATURE_UNITS } from '@/units/measurements';
 export const MAX_SAVED_BEACH_COUNT = 100;
 export const DEFAULT_ALERT_TIME = '06:00';
 
-const savedBeachSchema = v.object({
-  beachId: v.string(),
-  alertEnabled: v.boolean(),
-  alertLocalTime: v.string(),
-});
+export const alertSchema = v.object({ alertEnabled: v.boolean(), alertLocalTime: v.string() });
+
+const savedBeachSchema = v.object({ beachId: v.string(), ...alertSchema.entries });
 
 export const limitsSchema = v.object({
   maxWaveFt: v.number(),
@@ -19,7 +17,7 @@ export const limitsSchema = v.object({
   avoidOffshore: v.boolean(),
 });
 
-const unitsSchema = v.object({
+export const unitsSchema = v.object({
   temperatureUnit: v.picklist(TEMPERATURE_UNITS),
   lengthUnit: v.picklist(LENGTH_UNITS),
 });
@@ -34,6 +32,13 @@ export const preferencesSchema = v.object({
 export type SavedBeach = v.InferOutput<typeof savedBeachSchema>;
 export type Limits = v.InferOutput<typeof limitsSchema>;
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
+
+/** The parts of the preferences, each of which syncs on its own. */
+export type Section = keyof Preferences;
+
+export function createSavedBeach(beachId: string): SavedBeach {
+  return { beachId, alertEnabled: false, alertLocalTime: DEFAULT_ALERT_TIME };
+}
 
 export function createDefaultPreferences(): Preferences {
   return {

@@ -4,7 +4,15 @@ import { proxy, type Snapshot, useSnapshot } from 'valtio';
 import { persistStore } from '@/storage/persistStore';
 import type { Units } from '@/units/measurements';
 
+import { changeSchema } from './changes';
 import { createDefaultPreferences, limitsSchema, preferencesSchema } from './model';
+
+const changeQueueSchema = v.object({
+  /** The name under which the server records the last change that it applied from this queue. */
+  deviceId: v.string(),
+  /** The changes that the server has not acknowledged, oldest first. */
+  entries: v.array(v.object({ changeNumber: v.number(), change: changeSchema })),
+});
 
 const userDataSchema = v.object({
   ...preferencesSchema.entries,
@@ -12,12 +20,24 @@ const userDataSchema = v.object({
   customLimits: v.nullable(limitsSchema),
   /** Most recent first. */
   recentBeachIds: v.array(v.string()),
+  /** The id of the member whose data this is, or null for a visitor's. It outlives an expired session. */
+  ownerId: v.optional(v.nullable(v.string()), null),
+  queuesByOwnerId: v.optional(v.record(v.string(), changeQueueSchema), () => ({})),
+  lastChangeNumber: v.optional(v.number(), 0),
 });
 
+export type ChangeQueue = v.InferOutput<typeof changeQueueSchema>;
 export type UserData = v.InferOutput<typeof userDataSchema>;
 
 export function createDefaultUserData(): UserData {
-  return { ...createDefaultPreferences(), customLimits: null, recentBeachIds: [] };
+  return {
+    ...createDefaultPreferences(),
+    customLimits: null,
+    recentBeachIds: [],
+    ownerId: null,
+    queuesByOwnerId: {},
+    lastChangeNumber: 0,
+  };
 }
 
 export const userDataState = proxy<UserData>(createDefaultUserData());
@@ -37,4 +57,10 @@ export function useUnits(): Units {
 
 export function getSavedBeachIds(): string[] {
   return userDataState.savedBeaches.map(({ beachId }) => beachId);
+}
+
+/** The number of the owner's changes that the server has not acknowledged. */
+export function useUnsentChangeCount(): number {
+  const { ownerId, queuesByOwnerId } = useUserData();
+  return ownerId === null ? 0 : (queuesByOwnerId[ownerId]?.entries.length ?? 0);
 }

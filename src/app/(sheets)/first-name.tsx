@@ -1,0 +1,1 @@
+export { ChangeNameSheet as default } from '@/account/components/ChangeNameSheet';
