@@ -1,21 +1,27 @@
 """The `seaward` command."""
 
 import argparse
+import asyncio
 import json
 import sys
 from typing import TypeVar
 
+import httpx
 import uvicorn
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
+from seaward.catalog import load_beaches
 from seaward.database import migrate_database
 from seaward.logs import LOGGING_CONFIG
 from seaward.main import create_api
+from seaward.provider_check import check_providers, format_check
+from seaward.services import get_system_time
 from seaward.settings import DatabaseSettings, Settings
 from seaward.websocket.schemas import MAX_MESSAGE_BYTES
 
 SHUTDOWN_TIMEOUT_SECONDS = 10
+JONES_BEACH_ID = "ny556753"
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
@@ -57,6 +63,18 @@ def print_openapi(_arguments: argparse.Namespace) -> None:
     print(json.dumps(create_api().openapi(), indent=2))
 
 
+def run_provider_checks(arguments: argparse.Namespace) -> None:
+    beach = load_beaches().get(arguments.beach_id)
+    if beach is None:
+        sys.exit(f"The catalog has no beach with the id {arguments.beach_id!r}.")
+    settings = load_settings_or_exit(Settings)
+    checks = asyncio.run(check_providers(settings, httpx.AsyncHTTPTransport(), get_system_time, beach))
+    for check in checks:
+        print(format_check(check))
+    if not all(check.has_passed for check in checks):
+        sys.exit(1)
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(prog="seaward", description="The Seaward API server")
     commands = parser.add_subparsers(required=True, metavar="COMMAND")
@@ -68,6 +86,12 @@ def main() -> None:
     serve.set_defaults(run=run_server)
     commands.add_parser("migrate", help="upgrade the database schema").set_defaults(run=run_migrations)
     commands.add_parser("openapi", help="print the OpenAPI document").set_defaults(run=print_openapi)
+
+    check = commands.add_parser("check-providers", help="call every provider and print what parsed")
+    check.add_argument(
+        "beach_id", nargs="?", default=JONES_BEACH_ID, help="sample beach (default: %(default)s)"
+    )
+    check.set_defaults(run=run_provider_checks)
 
     arguments = parser.parse_args()
     arguments.run(arguments)

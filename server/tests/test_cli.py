@@ -11,6 +11,7 @@ from pathlib import Path
 import httpx
 import pytest
 
+from dev.providers.transport import STAND_IN_URLS
 from tests.live_server import wait_until
 
 COMMAND = [sys.executable, "-m", "seaward"]
@@ -31,7 +32,10 @@ def closed_port():
 
 @pytest.fixture
 def environment(database_url, closed_port):
-    return BASE_ENVIRONMENT | {
+    provider_urls = {name.upper(): f"http://127.0.0.1:{closed_port}" for name in STAND_IN_URLS}
+    return {
+        **BASE_ENVIRONMENT,
+        **provider_urls,
         "DATABASE_URL": database_url,
         "SESSION_SECRET": "s" * 32,
         "SMTP_URL": f"smtp://127.0.0.1:{closed_port}",
@@ -90,6 +94,21 @@ def test_a_short_secret_is_refused_without_being_printed(environment):
 
     assert "SESSION_SECRET" in result.stderr
     assert "short-secret" not in result.stderr
+
+
+def test_the_provider_check_refuses_an_unknown_beach():
+    result = subprocess.run(
+        [*COMMAND, "check-providers", "unknown"], env=BASE_ENVIRONMENT, capture_output=True, text=True
+    )
+
+    assert (result.returncode, result.stderr) == (1, "The catalog has no beach with the id 'unknown'.\n")
+
+
+def test_the_provider_check_fails_when_providers_are_unreachable(environment):
+    result = run_command("check-providers", environment)
+
+    assert result.returncode == 1
+    assert result.stdout.startswith("FAILED")
 
 
 async def test_production_has_no_development_routes(environment):

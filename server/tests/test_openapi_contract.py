@@ -9,9 +9,11 @@ from hypothesis import strategies as st
 from schemathesis import GenerationMode
 from schemathesis.specs.openapi import checks
 
-from dev.providers.transport import STAND_IN_URLS, StandInTransport
 from seaward.catalog import load_beaches
 from seaward.main import create_api
+from tests.stand_ins import extend_request_timeouts, provider_transport, settings
+
+__all__ = ["extend_request_timeouts", "provider_transport", "settings"]
 
 EXAMPLE_COUNT = 20
 OPERATIONS = [
@@ -22,16 +24,6 @@ CONFORMANCE_CHECKS = [
     checks.content_type_conformance,
     checks.response_schema_conformance,
 ]
-
-
-@pytest.fixture
-def settings(settings):
-    return settings.model_copy(update=STAND_IN_URLS)
-
-
-@pytest.fixture
-def provider_transport(clock):
-    return StandInTransport(clock)
 
 
 def build_case_strategy(operation):
