@@ -5,13 +5,21 @@ import type { FitWindow } from './windows';
 
 export const THUNDER_WARNING: WindowWarning = { label: 'Thunderstorms forecast', tone: 'notice' };
 
-/** All that must accompany `window`: alerts, risks, thunderstorms, and a check of notices that did not succeed. */
+/**
+ * All that must accompany `window`: alerts, risks, thunderstorms, and a check of notices that did not
+ * succeed. While `isCheckingNotices`, the check has not failed yet.
+ */
 export function listWindowWarnings(
   window: FitWindow,
   notices: NoticeSet | null | undefined,
   now: number,
+  isCheckingNotices = false,
 ): WindowWarning[] {
   const { warnings, uncheckedWarning } = getWindowWarnings(notices, window, now);
   const thunderWarning = window.hours.some((hour) => hour.thunder) ? THUNDER_WARNING : null;
-  return [...warnings, thunderWarning, uncheckedWarning].filter((warning) => warning !== null);
+  const checkWarning =
+    uncheckedWarning && isCheckingNotices
+      ? { ...uncheckedWarning, label: 'Checking official notices…' }
+      : uncheckedWarning;
+  return [...warnings, thunderWarning, checkWarning].filter((warning) => warning !== null);
 }

@@ -64,3 +64,9 @@ export function formatFitCount(hours: readonly RatedHour[]): string {
   const text = `${fitCount} of ${hours.length} ${hours.length === 1 ? 'hour' : 'hours'} fit`;
   return unknownCount > 0 ? `${text}, ${unknownCount} not known` : text;
 }
+
+/** "Sat, Jul 17, 9 AM–12 PM EDT": for text that is read later, or in another zone. */
+export function formatDatedWindow(window: TimeRange, timeZone: string): string {
+  const hourRange = formatHourRange(window, timeZone, ` ${getZoneAbbreviation(window.start, timeZone)}`);
+  return `${formatLocalTime(window.start, timeZone, 'EEE, MMM d')}, ${hourRange}`;
+}

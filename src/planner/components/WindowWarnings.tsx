@@ -14,13 +14,20 @@ type WindowWarningsProps = {
   window: FitWindow;
   /** Without a reply, the warnings say that notices could not be checked. */
   notices: NoticeSet | null | undefined;
+  /** Set while the request for `notices` is still running. */
+  isCheckingNotices?: boolean;
   /** `badge` has its own background, so it also reads on artwork. */
   appearance?: 'line' | 'badge';
 };
 
 /** Goes wherever a window is shown. Renders nothing if the window has no warning. */
-export function WindowWarnings({ window, notices, appearance = 'line' }: WindowWarningsProps): ReactNode {
-  const warnings = listWindowWarnings(window, notices, useNow());
+export function WindowWarnings({
+  window,
+  notices,
+  isCheckingNotices,
+  appearance = 'line',
+}: WindowWarningsProps): ReactNode {
+  const warnings = listWindowWarnings(window, notices, useNow(), isCheckingNotices);
   if (warnings.length === 0) return null;
   return (
     <Row>
