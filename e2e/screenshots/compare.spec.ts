@@ -1,13 +1,7 @@
 import { getAllBeaches } from '../../src/catalog/beaches';
+import { JONES_BEACH_ID, OAK_STREET_BEACH_ID, WAIKIKI_BEACH_ID } from '../support/beaches';
 import { expect, setAirplaneMode, test } from '../support/fixtures';
-import {
-  JONES_BEACH_ID,
-  LONG_BEACH_ID,
-  OAK_STREET_BEACH_ID,
-  setFitRanges,
-  storeSavedBeaches,
-  WAIKIKI_BEACH_ID,
-} from '../support/savedBeaches';
+import { LONG_BEACH_ID, setFitRanges, storeSavedBeaches } from '../support/savedBeaches';
 import { captureScreen } from '../support/screenshots';
 
 const BEACH_IDS = [LONG_BEACH_ID, JONES_BEACH_ID, OAK_STREET_BEACH_ID, WAIKIKI_BEACH_ID];

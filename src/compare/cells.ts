@@ -46,6 +46,13 @@ function listOrigins(sources: (Schemas['Provenance'] | undefined)[]): Origin[] {
   );
 }
 
+function listOldestPerSource(origins: Origin[]): Origin[] {
+  const newestFirst = [...origins].sort(
+    (first, second) => Date.parse(second.observedAt) - Date.parse(first.observedAt),
+  );
+  return [...new Map(newestFirst.map((origin) => [origin.source, origin])).values()];
+}
+
 function createReadingCell(
   reading: Schemas['Reading'] | undefined,
   measure: (value: number | null, units: Units) => Measurement | null,
@@ -107,7 +114,7 @@ export function createWindowCell(
   { now }: CellContext,
 ): Cell {
   const window = findNextWindow(hours);
-  const origins = listOrigins([summary.series.waveHeight, summary.series.windSpeed]);
+  const origins = listOldestPerSource(listOrigins([summary.series.waveHeight, summary.series.windSpeed]));
   if (!window) {
     const hourCount = countKnownHours(hours);
     if (hourCount === 0) return UNKNOWN_CELL;

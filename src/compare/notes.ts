@@ -1,5 +1,3 @@
-import type { Beach } from '@/catalog/beaches';
-
 export type Note<Item> = {
   key: string;
   item: Item;
@@ -9,13 +7,13 @@ export type Note<Item> = {
 
 /** Lists each distinct item once, so that what several columns share takes one line under them. */
 export function groupNotes<Item>(
-  entries: { beach: Beach; items: Item[] }[],
+  entries: { name: string; items: Item[] }[],
   getKey: (item: Item) => string,
 ): Note<Item>[] {
   const itemsByKey = new Map(entries.flatMap(({ items }) => items).map((item) => [getKey(item), item]));
   return [...itemsByKey].map(([key, item]) => {
     const owners = entries.filter(({ items }) => items.some((each) => getKey(each) === key));
-    const names = owners.map(({ beach }) => beach.name).join(', ');
+    const names = owners.map(({ name }) => name).join(', ');
     return { key, item, subject: owners.length === entries.length ? undefined : names };
   });
 }

@@ -27,16 +27,18 @@ function Headline({ headline, isNarrow }: Pick<Cell, 'headline'> & { isNarrow: b
   );
 }
 
-/** `cell` is null while it loads. */
-export function CellView({ cell, isNarrow }: { cell: Cell | null; isNarrow: boolean }): ReactNode {
-  if (!cell) {
-    return (
-      <View style={styles.skeletons}>
-        <Skeleton height={24} width={52} />
-        <Skeleton height={10} width={44} />
-      </View>
-    );
-  }
+export function CellSkeleton({ detailCount }: { detailCount: number }): ReactNode {
+  return (
+    <View style={styles.skeletons}>
+      <Skeleton height={24} width={52} />
+      {Array.from({ length: detailCount }, (_, index) => (
+        <Skeleton key={index} height={11} width={44} />
+      ))}
+    </View>
+  );
+}
+
+export function CellView({ cell, isNarrow }: { cell: Cell; isNarrow: boolean }): ReactNode {
   const warningTone = (cell.warnings.find(({ tone }) => tone === 'severe') ?? cell.warnings[0])?.tone;
   return (
     <View>
@@ -46,7 +48,7 @@ export function CellView({ cell, isNarrow }: { cell: Cell | null; isNarrow: bool
       </View>
       {cell.details.map((detail) => (
         <Text key={detail} variant={isNarrow ? 'caption' : 'body'}>
-          {detail}
+          {detail.replace(/ (?=[AP]M)/g, '\u00A0')}
         </Text>
       ))}
     </View>

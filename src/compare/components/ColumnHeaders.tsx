@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Beach } from '@/catalog/beaches';
+import { type Beach, formatBeachLocation } from '@/catalog/beaches';
 import { CARD_PADDING, COLUMN_GAP } from '@/compare/layout';
+import { shortenName } from '@/compare/names';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -29,7 +30,7 @@ export function ColumnHeaders({ beaches, isNarrow }: { beaches: Beach[]; isNarro
           onPress={() => router.push(`/beaches/${beach.id}`)}
         >
           <View style={styles.words}>
-            {splitName(beach.name).map((word, index) => (
+            {splitName(shortenName(beach)).map((word, index) => (
               <Text
                 key={index}
                 variant={isNarrow ? 'captionStrong' : 'label'}
@@ -42,7 +43,7 @@ export function ColumnHeaders({ beaches, isNarrow }: { beaches: Beach[]; isNarro
             ))}
           </View>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {isNarrow ? beach.state : beach.town}
+            {isNarrow ? beach.state : formatBeachLocation(beach)}
           </Text>
         </Touchable>
       ))}

@@ -31,11 +31,11 @@ import { ColumnHeaders } from './ColumnHeaders';
 import { ComparisonCard } from './ComparisonCard';
 
 const ROWS = [
-  { title: 'Water', icon: icons.thermometer, createCell: createWaterCell },
-  { title: WAVE_LABEL, icon: icons.waves, createCell: createWaveCell },
-  { title: 'Wind', icon: icons.wind, createCell: createWindCell },
-  { title: 'Next tide', icon: icons.tide, createCell: createTideCell },
-  { title: 'Window that fits your limits', icon: icons.clock, createCell: createWindowCell },
+  { title: 'Water', icon: icons.thermometer, createCell: createWaterCell, detailCount: 0 },
+  { title: WAVE_LABEL, icon: icons.waves, createCell: createWaveCell, detailCount: 1 },
+  { title: 'Wind', icon: icons.wind, createCell: createWindCell, detailCount: 2 },
+  { title: 'Next tide', icon: icons.tide, createCell: createTideCell, detailCount: 2 },
+  { title: 'Window that fits your limits', icon: icons.clock, createCell: createWindowCell, detailCount: 1 },
 ];
 
 /** The width of WIDEST_CELL_TEXT at the default text size, used until it is measured. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Beach } from '@/catalog/beaches';
 import type { Cell } from '@/compare/cells';
 import { CARD_PADDING, COLUMN_GAP, type TableLayout } from '@/compare/layout';
+import { formatDistinctName } from '@/compare/names';
 import { groupNotes } from '@/compare/notes';
 import { WarningLine } from '@/planner/components/WarningLine';
 import { Provenance } from '@/readings/Provenance';
@@ -16,7 +17,7 @@ import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
-import { CellView, formatCell } from './CellView';
+import { CellSkeleton, CellView, formatCell } from './CellView';
 
 /** `cell` is null while the beach loads. */
 type Column = { beach: Beach; cell: Cell | null };
@@ -24,12 +25,14 @@ type Column = { beach: Beach; cell: Cell | null };
 /** The warnings and sources of a row. They run the card's width, because a column is too narrow for them. */
 function Notes({ columns }: { columns: Column[] }): ReactNode {
   const now = useNow();
+  const beaches = columns.map(({ beach }) => beach);
+  const namedCells = columns.map(({ beach, cell }) => ({ name: formatDistinctName(beach, beaches), cell }));
   const warnings = groupNotes(
-    columns.map(({ beach, cell }) => ({ beach, items: cell?.warnings ?? [] })),
+    namedCells.map(({ name, cell }) => ({ name, items: cell?.warnings ?? [] })),
     ({ label }) => label,
   );
   const sources = groupNotes(
-    columns.flatMap(({ beach, cell }) => (cell?.origins.length ? [{ beach, items: cell.origins }] : [])),
+    namedCells.flatMap(({ name, cell }) => (cell?.origins.length ? [{ name, items: cell.origins }] : [])),
     ({ kind, source, observedAt }) => [kind, source, formatAge(Date.parse(observedAt), now)].join(),
   );
   const isLoading = columns.every(({ cell }) => !cell);
@@ -50,9 +53,22 @@ function Notes({ columns }: { columns: Column[] }): ReactNode {
   );
 }
 
-type ComparisonCardProps = { icon: IconSymbol; title: string; columns: Column[]; layout: TableLayout };
+type ComparisonCardProps = {
+  icon: IconSymbol;
+  title: string;
+  columns: Column[];
+  layout: TableLayout;
+  /** The usual number of lines under a value, which a loading cell reserves. */
+  detailCount: number;
+};
 
-export function ComparisonCard({ icon, title, columns, layout }: ComparisonCardProps): ReactNode {
+export function ComparisonCard({
+  icon,
+  title,
+  columns,
+  layout,
+  detailCount,
+}: ComparisonCardProps): ReactNode {
   const isStacked = layout === 'stacked';
   return (
     <Card style={styles.card}>
@@ -67,7 +83,11 @@ export function ComparisonCard({ icon, title, columns, layout }: ComparisonCardP
             style={!isStacked && styles.column}
           >
             {isStacked && <Text variant="captionStrong">{beach.name}</Text>}
-            <CellView cell={cell} isNarrow={layout === 'narrow'} />
+            {cell ? (
+              <CellView cell={cell} isNarrow={layout === 'narrow'} />
+            ) : (
+              <CellSkeleton detailCount={detailCount} />
+            )}
           </View>
         ))}
       </View>

@@ -44,13 +44,18 @@ function SeaCard({ headline, detail, href, children }: SeaCardProps): ReactNode 
   );
 }
 
+/** Keeps a value on one line with its label and unit. */
+function joinWords(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 function WindowCard({ beach, summary, window }: BeachWindow): ReactNode {
   const now = useNow();
   const { wave, wind } = formatWindowPeaks(window, useUnits());
   return (
     <SeaCard
       headline={formatWindow(window, now, beach.timeZone)}
-      detail={`${beach.name} · waves to ${wave}, wind to ${wind}`}
+      detail={`${beach.name} · ${joinWords(`waves ${wave}`)}, ${joinWords(`wind ${wind}`)}`}
       href={`/beaches/${beach.id}/plan`}
     >
       <View style={styles.warnings}>
@@ -63,7 +68,7 @@ function WindowCard({ beach, summary, window }: BeachWindow): ReactNode {
 function NoWindowCard({ outlooks, beachCount }: { outlooks: Outlook[]; beachCount: number }): ReactNode {
   const hourCounts = outlooks.map(({ hours }) => countKnownHours(hours)).filter((hourCount) => hourCount > 0);
   if (hourCounts.length === 0) {
-    return <SeaCard headline={UNKNOWN_TEXT} detail="There’s no current forecast for your beaches." />;
+    return <SeaCard headline={UNKNOWN_TEXT} detail="No current forecast for your beaches." />;
   }
   const unknownCount = beachCount - hourCounts.length;
   const caveat = unknownCount > 0 ? `No forecast for ${unknownCount} of ${beachCount} beaches. ` : '';

@@ -5,6 +5,7 @@ import { useAnimatedRef } from 'react-native-reanimated';
 import { findBeach } from '@/catalog/beaches';
 import { OfflineBanner } from '@/readings/OfflineBanner';
 import { ReadingsFooter, WAVE_LABEL } from '@/readings/ReadingsFooter';
+import { useGestureResetKey } from '@/saved-beaches/hooks/useGestureResetKey';
 import { removeWithUndo } from '@/saved-beaches/listActions';
 import { useSummaries, useSummaryRefresh } from '@/summaries/hooks/useSummaries';
 import { RefreshFailure } from '@/summaries/RefreshFailure';
@@ -38,6 +39,7 @@ function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScro
 
 export function SavedList({ beachIds }: { beachIds: string[] }): ReactNode {
   const scrollRef = useAnimatedRef<ScrollView>();
+  const gestureResetKey = useGestureResetKey();
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const [isDragging, setIsDragging] = useState(false);
   const beaches = beachIds.flatMap((beachId) => findBeach(beachId) ?? []);
@@ -60,6 +62,7 @@ export function SavedList({ beachIds }: { beachIds: string[] }): ReactNode {
       <RefreshFailure states={states} refresh={refresh} />
       {beaches.length > 0 && <NextWindowCard beaches={beaches} states={states} />}
       <ReorderableList
+        key={gestureResetKey}
         beachIds={beachIds.slice(0, rowCount)}
         scrollRef={scrollRef}
         renderItem={renderRow}

@@ -34,7 +34,7 @@ export function SavedScreen(): ReactNode {
   if (beachIds.length === 0) {
     return (
       <TabPage title="Saved">
-        <Screen>
+        <Screen testID="saved-empty">
           <NoSavedBeaches />
         </Screen>
       </TabPage>
