@@ -29,12 +29,14 @@ export function getDefaultRiskLabel(beach: Beach): string {
 
 /** "NWS Upton NY · issued 4:02 AM · until 9 PM", with the start of an alert that is still ahead. */
 export function formatAlertSource(alert: AlertNotice, now: number, timeZone: string): string {
-  const formatTime = (time: string): string => formatDayAndTime(Date.parse(time), now, timeZone);
+  // No-break spaces keep each time on one line with its label.
+  const formatTime = (label: string, time: string): string =>
+    `${label} ${formatDayAndTime(Date.parse(time), now, timeZone)}`.replaceAll(' ', '\u00A0');
   return [
     alert.agency,
-    `issued ${formatTime(alert.issued)}`,
-    Date.parse(alert.starts) > now && `from ${formatTime(alert.starts)}`,
-    alert.expires && `until ${formatTime(alert.expires)}`,
+    formatTime('issued', alert.issued),
+    Date.parse(alert.starts) > now && formatTime('from', alert.starts),
+    alert.expires && formatTime('until', alert.expires),
   ]
     .filter(Boolean)
     .join(' · ');

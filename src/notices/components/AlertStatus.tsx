@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useNow } from '@/time/clock';
 import { formatAge } from '@/time/durations';
 import { Banner } from '@/ui/Banner';
 import { Card } from '@/ui/Card';
-import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
+import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
@@ -30,16 +30,15 @@ export function AlertStatus({ state, checkedAt, hasAlerts, query }: AlertStatusP
     if (hasAlerts) return null;
     return (
       <Card style={styles.card}>
-        <Icon symbol={icons.info} />
-        <View style={styles.text}>
+        <Row isSpread>
           <Text variant="label">{state === 'loading' ? 'Checking for alerts…' : 'No active alerts'}</Text>
           <Text variant="caption" color="textSecondary">
-            {state === 'loading' ? 'National Weather Service' : `NWS · checked ${age}`}
+            {state === 'loading' ? 'NWS' : `NWS · ${age}`}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            {COVERAGE_NOTE}
-          </Text>
-        </View>
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          {COVERAGE_NOTE}
+        </Text>
       </Card>
     );
   }
@@ -61,6 +60,5 @@ function getFailureTitle(state: DisplayState, hasAlerts: boolean): string {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  text: { flex: 1 },
+  card: { gap: 2, paddingVertical: spacing.md },
 });

@@ -47,7 +47,8 @@ export function EmptyTile({ title, state, noneCaption, query }: EmptyTileProps):
     return (
       <NoticeTile title={title}>
         <View style={styles.skeletons}>
-          <Skeleton height={22} width="55%" />
+          <Skeleton height={20} width="55%" />
+          <Skeleton height={14} width="45%" />
           <Skeleton height={14} width="80%" />
         </View>
       </NoticeTile>
@@ -56,7 +57,7 @@ export function EmptyTile({ title, state, noneCaption, query }: EmptyTileProps):
   const isChecked = state === 'current';
   return (
     <NoticeTile title={title}>
-      <Text variant="heading" color={isChecked ? 'text' : 'notice'} style={styles.status}>
+      <Text variant="heading" color={isChecked ? 'text' : 'notice'}>
         {isChecked ? 'None issued' : 'Couldn’t check'}
       </Text>
       {isChecked ? (
@@ -71,9 +72,8 @@ export function EmptyTile({ title, state, noneCaption, query }: EmptyTileProps):
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 0, paddingVertical: spacing.md },
+  card: { flexGrow: 1, gap: 2, paddingVertical: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
-  status: { marginVertical: 3 },
-  skeletons: { gap: spacing.xs, paddingVertical: 3 },
+  skeletons: { gap: 5, paddingVertical: 2 },
 });

@@ -27,16 +27,25 @@ export function RiskTile({ beach, risk, state, query }: RiskTileProps): ReactNod
     return <EmptyTile title={title} state={state} noneCaption="NWS · risk not known" query={query} />;
   }
   const isUpcoming = Date.parse(risk.starts) > now;
+  const period = formatRiskPeriod(risk, now, beach.timeZone);
   const hasLowerSubArea = risk.subAreas.some(({ level }) => level !== risk.severity);
   return (
     <NoticeTile title={risk.label} onPress={() => router.push(`/rip-current/${beach.id}`)}>
-      {isUpcoming && (
-        <Text variant="label">Not known now. {formatRiskPeriod(risk, now, beach.timeZone)}:</Text>
+      {isUpcoming ? (
+        <>
+          <Text variant="heading">Not known now</Text>
+          <Text variant="captionStrong" color={RISK_COLORS[risk.severity]}>
+            {period}: “{risk.headline}”
+          </Text>
+        </>
+      ) : (
+        <>
+          <Text variant="heading" color={RISK_COLORS[risk.severity]}>
+            “{risk.headline}”
+          </Text>
+          <Text variant="caption">{hasLowerSubArea ? `${period}, varies by area` : period}</Text>
+        </>
       )}
-      <Text variant="subtitle" color={RISK_COLORS[risk.severity]}>
-        “{risk.headline}”
-      </Text>
-      {hasLowerSubArea && <Text variant="caption">Varies by area</Text>}
       <Text variant="caption" color="textSecondary">
         NWS · {formatDayAndTime(Date.parse(risk.issued), now, beach.timeZone)}
       </Text>

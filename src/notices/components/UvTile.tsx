@@ -23,14 +23,12 @@ export function UvTile({ uv, timeZone, state, query }: UvTileProps): ReactNode {
   }
   return (
     <NoticeTile title={TITLE}>
-      <Text variant="subtitle">
-        {uv.uvIndex}{' '}
-        <Text variant="label" color="textSecondary">
-          {uv.headline}
-        </Text>
+      <Text variant="heading">
+        {uv.uvIndex} · {uv.headline}
       </Text>
+      <Text variant="caption">{uv.town}</Text>
       <Text variant="caption" color="textSecondary">
-        {uv.agency} · {uv.town} · {formatClockTime(Date.parse(uv.issued), timeZone).replaceAll(' ', '\u00A0')}
+        {uv.agency} · {formatClockTime(Date.parse(uv.issued), timeZone)}
       </Text>
     </NoticeTile>
   );
