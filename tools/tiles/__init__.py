@@ -1,0 +1,1 @@
+"""Renders the map's tile archive from open data."""
