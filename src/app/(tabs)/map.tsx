@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { TabPage } from '@/ui/TabPage';
+import { MapScreen } from '@/map/components/MapScreen';
 
 export default function MapRoute(): ReactNode {
-  return <TabPage title="Map">{null}</TabPage>;
+  return <MapScreen />;
 }

@@ -1,0 +1,108 @@
+import { type ComponentType, type ReactNode, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { getAllBeaches } from '@/catalog/beaches';
+import { frameCluster, frameCoordinates, isUnderCard } from '@/map/cameraTargets';
+import { useMapCamera } from '@/map/hooks/useMapCamera';
+import { createPin, getCoordinates } from '@/map/pins';
+import { MAINLAND, type MapRegion } from '@/map/regions';
+import type { MapPin, MapViewProps } from '@/platform/map/types';
+import { NearMeNotice } from '@/search/components/NearMeNotice';
+import { useNearMe } from '@/search/hooks/useNearMe';
+import type { NearMeResult } from '@/search/nearestBeaches';
+import { playSelectionHaptic } from '@/ui/haptics';
+import { useColors } from '@/ui/theme';
+
+import { MapCard, type MapCardContent } from './MapCard';
+import { MapControls } from './MapControls';
+import { MapOverlay } from './MapOverlay';
+
+const NEAR_ME_BEACH_COUNT = 8;
+
+export function BeachMap({ MapView }: { MapView: ComponentType<MapViewProps> }): ReactNode {
+  const colors = useColors();
+  const windowSize = useWindowDimensions();
+  const nearMe = useNearMe();
+  const [pins] = useState(() => getAllBeaches().map(createPin));
+  const [card, setCard] = useState<MapCardContent | null>(null);
+  const { mapRef, camera, isRestored, recordCamera, moveCamera, setPersistenceEnabled } = useMapCamera(
+    frameCoordinates(MAINLAND.corners, windowSize),
+  );
+
+  function dismissOverlays(): void {
+    setCard(null);
+    nearMe.reset();
+  }
+
+  function selectPin(pin: MapPin): void {
+    playSelectionHaptic();
+    setCard({ kind: 'beach', pin });
+    if (isUnderCard(pin.coordinate, camera, windowSize)) moveCamera({ ...camera, ...pin.coordinate });
+  }
+
+  function openCluster(members: MapPin[]): void {
+    const target = frameCluster(getCoordinates(members), camera, windowSize);
+    setCard(target ? null : { kind: 'chooser', pins: members });
+    if (target) moveCamera(target);
+  }
+
+  function showRegion(region: MapRegion): void {
+    dismissOverlays();
+    setPersistenceEnabled(true);
+    moveCamera(frameCoordinates(region.corners, windowSize));
+  }
+
+  function showNearestBeaches(result: NearMeResult): void {
+    if (result.status !== 'found') return;
+    const nearestPins = result.nearbyBeaches
+      .slice(0, NEAR_ME_BEACH_COUNT)
+      .map(({ beach }) => createPin(beach));
+    // This view, and any pan or zoom from it, reveals where the user is. Only a region shortcut leaves it.
+    setPersistenceEnabled(false);
+    moveCamera(frameCoordinates(getCoordinates(nearestPins), windowSize));
+    setCard(nearestPins[0] ? { kind: 'beach', pin: nearestPins[0] } : null);
+  }
+
+  function locate(): void {
+    nearMe.locate({ onSuccess: showNearestBeaches });
+  }
+
+  return (
+    <View testID="map-screen" style={[styles.screen, { backgroundColor: colors.background }]}>
+      {isRestored && (
+        <MapView
+          ref={mapRef}
+          camera={camera}
+          pins={pins}
+          selectedPin={card?.kind === 'beach' ? card.pin : null}
+          onCameraChange={recordCamera}
+          onPinPress={selectPin}
+          onClusterPress={openCluster}
+          onBackgroundPress={dismissOverlays}
+        />
+      )}
+      <MapOverlay
+        notice={<NearMeNotice status={nearMe.state.status} onRetry={locate} />}
+        controls={
+          <MapControls
+            isLocating={nearMe.state.status === 'locating'}
+            onNearMePress={locate}
+            onRegionsPress={() => setCard({ kind: 'regions' })}
+          />
+        }
+        card={
+          card && (
+            <MapCard
+              content={card}
+              onPinSelect={selectPin}
+              onRegionSelect={showRegion}
+              onClose={dismissOverlays}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
