@@ -1,5 +1,4 @@
-import { UTCDate } from '@date-fns/utc';
-import { addDays, format } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { getHourStart, getLocalDate, parseLocalTime, type TimeRange } from '@/time/localTime';
 
@@ -10,8 +9,9 @@ export type LocalDay = TimeRange & { date: string };
 
 /** Today and the six days after it in `timeZone`. Today starts with the hour that contains `now`. */
 export function listForecastDays(now: number, timeZone: string): LocalDay[] {
-  const today = new UTCDate(getLocalDate(now, timeZone));
-  const getDate = (dayIndex: number): string => format(addDays(today, dayIndex), 'yyyy-MM-dd');
+  // Dates are counted in UTC, where every day has 24 hours.
+  const today = Date.parse(getLocalDate(now, timeZone));
+  const getDate = (dayIndex: number): string => getLocalDate(today + dayIndex * millisecondsInDay, 'UTC');
   const getMidnight = (dayIndex: number): number => parseLocalTime(getDate(dayIndex), '00:00', timeZone);
   return Array.from({ length: FORECAST_DAY_COUNT }, (_, dayIndex) => ({
     date: getDate(dayIndex),

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Beach } from '@/catalog/beaches';
 import { type DaySummary, measureRange } from '@/forecast/daySummary';
@@ -63,23 +63,25 @@ export function DayCard({ beach, day, scale, notices, tidesQuery }: DayCardProps
         style={styles.summary}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <Row isSpread>
-          <Text variant="heading">
-            {dayName}{' '}
-            <Text color="textSecondary" style={styles.date}>
-              {formatLocalTime(day.start, beach.timeZone, 'MMM d')}
+        <View style={styles.header}>
+          <Row isSpread style={styles.titles}>
+            <Text variant="heading">
+              {dayName}{' '}
+              <Text color="textSecondary" style={styles.date}>
+                {formatLocalTime(day.start, beach.timeZone, 'MMM d')}
+              </Text>
             </Text>
-          </Text>
-          <Row style={styles.water}>
-            <Text variant="caption" color="textSecondary">
-              Water
-            </Text>
-            <Text variant={water ? 'heading' : 'caption'} color={water ? 'text' : 'textSecondary'}>
-              {water ? formatMeasurement(water) : 'not known'}
-            </Text>
-            <Icon symbol={isExpanded ? icons.chevronUp : icons.chevronDown} size={18} />
+            <Row style={styles.water}>
+              <Text variant="caption" color="textSecondary">
+                Water
+              </Text>
+              <Text variant={water ? 'heading' : 'caption'} color={water ? 'text' : 'textSecondary'}>
+                {water ? formatMeasurement(water) : 'not known'}
+              </Text>
+            </Row>
           </Row>
-        </Row>
+          <Icon symbol={isExpanded ? icons.chevronUp : icons.chevronDown} size={18} />
+        </View>
         <Row style={styles.meters}>
           <RangeMeter
             icon={icons.waves}
@@ -105,6 +107,8 @@ export function DayCard({ beach, day, scale, notices, tidesQuery }: DayCardProps
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   summary: { gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  titles: { flex: 1, rowGap: 0 },
   date: { fontWeight: '400' },
   water: { columnGap: spacing.xs },
   meters: { columnGap: spacing.lg, rowGap: spacing.sm },

@@ -30,10 +30,10 @@ function TideTurn({ event, timeZone }: { event: Schemas['TideEvent']; timeZone: 
       aria-label={`${isHigh ? 'High' : 'Low'} tide, ${height} at ${time}`}
       style={styles.turn}
     >
-      <Text variant="captionStrong">
+      <Text variant="captionStrong" style={styles.narrow}>
         {isHigh ? '↑' : '↓'} {height}
       </Text>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.narrow}>
         {time}
       </Text>
     </View>
@@ -80,5 +80,7 @@ export function DayTides({ beach, date, query }: DayTidesProps): ReactNode {
 const styles = StyleSheet.create({
   turns: { columnGap: 0 },
   turn: { minWidth: '25%', paddingRight: spacing.xs },
+  // Four turns have to share one line on a 320 pt screen.
+  narrow: { fontVariant: ['proportional-nums'], letterSpacing: -0.2 },
   missing: { minHeight: TIDE_ROW_HEIGHT, alignContent: 'center', columnGap: 0 },
 });

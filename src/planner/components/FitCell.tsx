@@ -15,7 +15,7 @@ type FitCellProps = { fit: Fit; isDaylight: boolean; height: number };
 /** One hour: a full block if it fits, a low bar if it does not, a dashed outline if it is unknown. */
 export function FitCell({ fit, isDaylight, height }: FitCellProps): ReactNode {
   const colors = useColors();
-  const shape = { height, borderRadius: height * 0.28 };
+  const shape = { height, borderRadius: Math.max(3, height / 4) };
   if (fit === 'unknown') {
     return <View style={[styles.cell, styles.unknown, shape, { borderColor: colors.textSecondary }]} />;
   }

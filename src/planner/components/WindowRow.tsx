@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { WindowContext } from '@/planner/hooks/useWindowContext';
 import { formatSpeed, formatWaveAgainstLimit } from '@/planner/limitText';
@@ -14,6 +14,9 @@ import { spacing } from '@/ui/theme';
 import { PlainIconButton } from './PlainIconButton';
 import { WindowWarnings } from './WindowWarnings';
 
+/** On a narrower screen only some rows would fit on one line, so all take two. */
+const MIN_SINGLE_LINE_SCREEN_WIDTH = 375;
+
 type WindowRowProps = {
   title: string;
   window: FitWindow;
@@ -25,6 +28,7 @@ type WindowRowProps = {
 /** A window in a list: its highest waves and wind, its warnings and a share button. */
 export function WindowRow({ title, window, note, context }: WindowRowProps): ReactNode {
   const { limits, units } = useUserData();
+  const isStacked = useWindowDimensions().width < MIN_SINGLE_LINE_SCREEN_WIDTH;
   const wave = formatWaveAgainstLimit(
     findMaximum(window.hours.map((hour) => hour.waveHeightFt)),
     limits.maxWaveFt,
@@ -35,7 +39,9 @@ export function WindowRow({ title, window, note, context }: WindowRowProps): Rea
     <View testID="window-row" style={styles.row}>
       <View accessible style={styles.text}>
         <Row isSpread style={styles.summary}>
-          <Text variant="label">{title}</Text>
+          <Text variant="label" style={isStacked && styles.fullWidth}>
+            {title}
+          </Text>
           <Text color="textSecondary">{[wave, wind, note].filter(Boolean).join(' · ')}</Text>
         </Row>
         <WindowWarnings
@@ -56,5 +62,6 @@ export function WindowRow({ title, window, note, context }: WindowRowProps): Rea
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.md },
   text: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md },
+  fullWidth: { width: '100%' },
   summary: { rowGap: 0 },
 });
