@@ -17,55 +17,65 @@ export type Beach = {
 export type CatalogBeach = Beach & {
   /** How well known the beach is, from 0 to 9. */
   prominence: number;
-  /** Other names of the beach and of its surroundings. */
   aliases: string[];
+  /** The postal city, regions and lake that the beach belongs to. */
+  areas: string[];
 };
 
+// tools/catalog/output.py writes the rows.
 const FIELD_SEPARATOR = '|';
-const ALIAS_SEPARATOR = ';';
+const LIST_SEPARATOR = ';';
 
-// Each row stays a string until it is needed, so importing the catalog allocates one array.
-const parsedRows = new Map<string, CatalogBeach>();
-const lookupResults = new Map<string, Beach | undefined>();
+// A row stays a string until it is needed, so importing the catalog allocates one array.
+const parsedRows: (CatalogBeach | undefined)[] = new Array(beachRows.length);
 let allBeaches: CatalogBeach[] | undefined;
 
+function parseList(field: string): string[] {
+  return field ? field.split(LIST_SEPARATOR) : [];
+}
+
 function parseRow(row: string): CatalogBeach {
-  const [id = '', name = '', town = '', state = '', lat, lon, kind, timeZone = '', normal, prominence, aliases] =
-    row.split(FIELD_SEPARATOR);
+  const fields = row.split(FIELD_SEPARATOR);
+  const readField = (index: number): string => fields[index] ?? '';
   return {
-    id,
-    name,
-    town,
-    state,
-    lat: Number(lat),
-    lon: Number(lon),
-    kind: kind === 'great_lake' ? 'great_lake' : 'ocean',
-    timeZone,
-    shoreNormalDeg: Number(normal),
-    prominence: Number(prominence),
-    aliases: aliases ? aliases.split(ALIAS_SEPARATOR) : [],
+    id: readField(0),
+    name: readField(1),
+    town: readField(2),
+    state: readField(3),
+    lat: Number(readField(4)),
+    lon: Number(readField(5)),
+    kind: readField(6) === 'great_lake' ? 'great_lake' : 'ocean',
+    timeZone: readField(7),
+    shoreNormalDeg: Number(readField(8)),
+    prominence: Number(readField(9)),
+    aliases: parseList(readField(10)),
+    areas: parseList(readField(11)),
   };
 }
 
-function getBeachOfRow(row: string): CatalogBeach {
-  const beach = parsedRows.get(row) ?? parseRow(row);
-  parsedRows.set(row, beach);
+function getRowBeach(row: string, index: number): CatalogBeach {
+  const beach = parsedRows[index] ?? parseRow(row);
+  parsedRows[index] = beach;
   return beach;
 }
 
-/** Returns the same object for the same `id` on every call. */
+/** Binary search of the rows, which are sorted by id. The same `id` always gives the same object. */
 export function findBeach(id: string): Beach | undefined {
-  if (!lookupResults.has(id)) {
-    const prefix = id + FIELD_SEPARATOR;
-    const row = beachRows.find((candidate) => candidate.startsWith(prefix));
-    const beach = row === undefined ? undefined : getBeachOfRow(row);
-    lookupResults.set(id, beach?.id === id ? beach : undefined);
+  let low = 0;
+  let high = beachRows.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const row = beachRows[middle] ?? '';
+    const rowId = row.slice(0, row.indexOf(FIELD_SEPARATOR));
+    if (rowId === id) return getRowBeach(row, middle);
+    if (rowId < id) low = middle + 1;
+    else high = middle;
   }
-  return lookupResults.get(id);
+  return undefined;
 }
 
 export function getAllBeaches(): readonly CatalogBeach[] {
-  allBeaches ??= beachRows.map(getBeachOfRow);
+  allBeaches ??= beachRows.map(getRowBeach);
   return allBeaches;
 }
 
