@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { TabPage } from '@/ui/TabPage';
+import { SearchScreen } from '@/search/components/SearchScreen';
 
 export default function SearchRoute(): ReactNode {
-  return <TabPage title="Search">{null}</TabPage>;
+  return <SearchScreen />;
 }

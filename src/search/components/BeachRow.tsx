@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { type Beach, formatBeachLocation } from '@/catalog/beaches';
+import { Icon } from '@/ui/Icon';
+import { icons } from '@/ui/icons';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
+import { Touchable } from '@/ui/Touchable';
+
+import { ShoreGlyph } from './ShoreGlyph';
+
+export type BeachRowProps = {
+  beach: Beach;
+  /** The alias or area that the query matched. */
+  matchingTerm?: string;
+  distanceText?: string;
+};
+
+export function BeachRow({ beach, matchingTerm, distanceText }: BeachRowProps): ReactNode {
+  const locationText = formatBeachLocation(beach);
+
+  function openBeach(): void {
+    Keyboard.dismiss();
+    router.navigate({ pathname: '/beaches/[beachId]', params: { beachId: beach.id } });
+  }
+
+  return (
+    <Touchable
+      aria-label={[beach.name, locationText, matchingTerm, distanceText].filter(Boolean).join(', ')}
+      style={beachRowStyles.row}
+      onPress={openBeach}
+    >
+      <ShoreGlyph shoreNormalDeg={beach.shoreNormalDeg} />
+      <View style={beachRowStyles.text}>
+        <Text variant="heading">{beach.name}</Text>
+        <Text color="textSecondary">{matchingTerm ? `${locationText} · ${matchingTerm}` : locationText}</Text>
+      </View>
+      {distanceText ? (
+        <Text variant="label" color="textSecondary">
+          {distanceText}
+        </Text>
+      ) : (
+        <Icon symbol={icons.chevronRight} size={18} />
+      )}
+    </Touchable>
+  );
+}
+
+export const beachRowStyles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  text: { flex: 1, gap: 2 },
+});
