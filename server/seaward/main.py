@@ -24,10 +24,14 @@ from seaward.events import open_event_hub
 from seaward.mail import SmtpMailSender
 from seaward.marine_life.router import router as marine_life_router
 from seaward.middleware import BodySizeLimitMiddleware, PrivateByDefaultMiddleware
+from seaward.morning_alerts.job import AlertJob
+from seaward.morning_alerts.prefetch import PREFETCH_INTERVAL_MINUTES, prefetch_upcoming_alerts
+from seaward.morning_alerts.router import router as morning_alerts_router
 from seaward.notices.router import router as notices_router
 from seaward.preferences.router import router as preferences_router
 from seaward.providers.gateway import open_provider_gateway
 from seaward.purge import PURGE_INTERVAL_MINUTES, purge_expired_rows
+from seaward.push import GatewayPushSender
 from seaward.reply_cache import ReplyCacheMiddleware, ReplyStore
 from seaward.services import Services, get_system_time
 from seaward.settings import Settings
@@ -48,6 +52,7 @@ ROUTERS = [
     accounts_router,
     preferences_router,
     visibility_router,
+    morning_alerts_router,
     websocket_router,
 ]
 
@@ -95,6 +100,18 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
             scheduler.start()
             stack.callback(scheduler.shutdown)
 
+            alert_job = None
+            if services.push_sender:
+                alert_job = AlertJob(engine, provider_gateway, services.push_sender, services.clock)
+                stack.push_async_callback(alert_job.stop)
+                scheduler.add_job(alert_job.send_due_alerts, "cron", minute="*")
+                scheduler.add_job(
+                    prefetch_upcoming_alerts,
+                    "interval",
+                    minutes=PREFETCH_INTERVAL_MINUTES,
+                    args=[engine, provider_gateway, services.clock],
+                )
+
             logger.info("Server process started", extra={"beach_count": len(beaches)})
             yield {
                 "settings": settings,
@@ -102,6 +119,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
                 "engine": engine,
                 "provider_gateway": provider_gateway,
                 "event_hub": event_hub,
+                "alert_job": alert_job,
             }
 
     app = create_api(run_lifespan)
@@ -120,5 +138,6 @@ def create_production_app() -> FastAPI:
         transport=httpx.AsyncHTTPTransport(),
         clock=get_system_time,
         mail_sender=SmtpMailSender(settings.smtp_url.get_secret_value(), settings.mail_from),
+        push_sender=GatewayPushSender(settings) if settings.push_gateway_url else None,
     )
     return create_app(settings, services)

@@ -4,12 +4,13 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel import col, delete
 
 from seaward.accounts.models import MemberSession, RateLimitCounter, SignInRequest
+from seaward.morning_alerts.models import AlertClaim, AlertSend
 from seaward.providers.cache import purge_provider_data
 from seaward.services import Clock
 from seaward.visibility.models import VisibilityReportRow
 
 PURGE_INTERVAL_MINUTES = 10
-EXPIRING_TABLES = (SignInRequest, RateLimitCounter, MemberSession, VisibilityReportRow)
+EXPIRING_TABLES = (SignInRequest, RateLimitCounter, MemberSession, VisibilityReportRow, AlertClaim, AlertSend)
 
 
 async def purge_expired_rows(engine: AsyncEngine, clock: Clock) -> None:

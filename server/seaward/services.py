@@ -7,6 +7,7 @@ from datetime import UTC, datetime
 import httpx
 
 from seaward.mail import MailSender
+from seaward.push import PushSender
 
 Clock = Callable[[], datetime]
 """Returns the current time as an aware UTC datetime. All business time comes from a Clock."""
@@ -21,3 +22,5 @@ class Services:
     transport: httpx.AsyncBaseTransport
     clock: Clock
     mail_sender: MailSender
+    push_sender: PushSender | None = None
+    """Without one, the alert job does not run."""

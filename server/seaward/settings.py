@@ -33,6 +33,8 @@ class Settings(DatabaseSettings):
     mail_from: NameEmail
     contact_email: EmailStr
     push_gateway_url: BaseUrl | None = None
+    push_gateway_token: SecretStr | None = None
+    ios_bundle_id: str = "app.seaward.mobile"
     trusted_proxies: str = ""
 
     open_meteo_api_key: SecretStr | None = None

@@ -31,9 +31,11 @@ class SourcedSeries:
     def has_value_at(self, now: datetime) -> bool:
         return self.hourly.get_value(get_hour_index(now)) is not None
 
+    def is_recent(self, now: datetime) -> bool:
+        return self.observed_at is not None and now - self.observed_at <= MODEL_STALE_AGE
+
     def is_current(self, now: datetime) -> bool:
-        is_recent = self.observed_at is not None and now - self.observed_at <= MODEL_STALE_AGE
-        return is_recent and self.has_value_at(now)
+        return self.is_recent(now) and self.has_value_at(now)
 
     def describe(self, hours: range) -> Provenance:
         has_value = any(self.hourly.get_value(hour) is not None for hour in hours)

@@ -16,6 +16,8 @@ class SavedBeachRow(MemberOwned, table=True):
     order: int = Field(sa_type=BigInteger)
     alert_enabled: bool
     alert_local_time: str
+    alert_due_at: datetime | None = Field(default=None, index=True)
+    """When the alert job next considers this row. Null while the alert is off."""
 
 
 class LimitsRow(MemberOwned, table=True):

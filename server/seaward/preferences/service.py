@@ -4,9 +4,10 @@ from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, delete, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from seaward.preferences.alert_times import get_next_alert_time
 from seaward.preferences.models import LimitsRow, SavedBeachRow, UnitSettingsRow
 from seaward.preferences.revisions import advance_version, get_version
 from seaward.preferences.schemas import (
@@ -45,12 +46,33 @@ async def read_saved_beaches(
     return SavedBeachesDocument(**dict(version), value=sort_saved_beaches(saved_beaches))
 
 
+def get_alert_due_time(saved_beach: SavedBeach, now: datetime) -> datetime | None:
+    if not saved_beach.alert_enabled:
+        return None
+    return get_next_alert_time(saved_beach.beach_id, saved_beach.alert_local_time, now)
+
+
+def update_saved_beach_row(row: SavedBeachRow, saved_beach: SavedBeach, now: datetime) -> None:
+    """An unchanged alert keeps its due time, which can be that of a pending retry."""
+    if (row.alert_enabled, row.alert_local_time) != (saved_beach.alert_enabled, saved_beach.alert_local_time):
+        row.alert_due_at = get_alert_due_time(saved_beach, now)
+    row.sqlmodel_update(dict(saved_beach))
+
+
 async def write_saved_beaches(
     session: AsyncSession, member_id: UUID, write: SavedBeachesWrite, now: datetime
 ) -> SavedBeachesDocument:
     version = await advance_version(session, member_id, "saved-beaches", write, now)
-    await session.exec(delete(SavedBeachRow).where(col(SavedBeachRow.member_id) == member_id))
-    session.add_all(SavedBeachRow(member_id=member_id, **dict(saved_beach)) for saved_beach in write.value)
+    rows = await session.exec(select(SavedBeachRow).where(SavedBeachRow.member_id == member_id))
+    rows_by_beach_id = {row.beach_id: row for row in rows}
+    for saved_beach in write.value:
+        if row := rows_by_beach_id.pop(saved_beach.beach_id, None):
+            update_saved_beach_row(row, saved_beach, now)
+        else:
+            due_at = get_alert_due_time(saved_beach, now)
+            session.add(SavedBeachRow(member_id=member_id, alert_due_at=due_at, **dict(saved_beach)))
+    for removed_row in rows_by_beach_id.values():
+        await session.delete(removed_row)
     await session.commit()
     return SavedBeachesDocument(**dict(version), value=sort_saved_beaches(write.value))
 
