@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { accountIcons } from '@/account/icons';
 import { useIsSessionLoaded, useMember } from '@/account/store';
-import { Dismissal } from './Dismissal';
 import { ScreenHeader } from '@/navigation/HeaderTitle';
 import { ListRow } from '@/ui/ListRow';
 import { ListSection } from '@/ui/ListSection';
@@ -14,6 +13,7 @@ import { spacing } from '@/ui/theme';
 
 import { Avatar } from './Avatar';
 import { DeleteAccountRow } from './DeleteAccountRow';
+import { Dismissal } from './Dismissal';
 import { SignOutRow } from './SignOutRow';
 
 /** Manages the member's account, and closes when the session ends. */

@@ -15,6 +15,8 @@ import { useReports } from '@/visibility/hooks/useReports';
 
 import { ReportList } from './ReportList';
 
+const TITLE = 'Underwater visibility';
+
 function TodaysReports({ beach }: { beach: Beach }): ReactNode {
   const { reports, query } = useReports(beach.id);
   if (reports.length > 0) return <ReportList reports={reports} timeZone={beach.timeZone} />;
@@ -41,8 +43,8 @@ function TodaysReports({ beach }: { beach: Beach }): ReactNode {
 export function VisibilityCard({ beach }: { beach: Beach }): ReactNode {
   const isOffline = useIsOffline();
   return (
-    <Card testID="visibility-card">
-      <CardHeader icon={accountIcons.visibility} title="Underwater visibility" />
+    <Card role="group" aria-label={TITLE}>
+      <CardHeader icon={accountIcons.visibility} title={TITLE} />
       <TodaysReports beach={beach} />
       <Button
         label="Report visibility"
