@@ -95,6 +95,7 @@ const config: ExpoConfig = {
       {
         icon: './assets/images/icon-notification.png',
         color: '#076C8C',
+        defaultChannel: 'morning-alerts',
         mode: isProduction ? 'production' : 'development',
       },
     ],

@@ -8,6 +8,7 @@ import type { Services } from '@/platform/services';
 import { Root } from '@/Root';
 
 import { SampleDataFrame } from './SampleDataFrame';
+import { standInPushToken } from './standInPushToken';
 
 const API_PORT = 8000;
 const hasRealProviders = process.env.EXPO_PUBLIC_REAL_PROVIDERS === '1';
@@ -24,7 +25,8 @@ function createServices(): Services {
   // The phone loaded its bundle from the development machine, which also runs the API.
   const hostname = Constants.expoConfig?.hostUri?.split(':')[0];
   const apiUrl = `http://${hostname}:${API_PORT}`;
-  return require('@/platform/nativeServices').createNativeServices({ apiUrl, cacheScope });
+  const native: Services = require('@/platform/nativeServices').createNativeServices({ apiUrl, cacheScope });
+  return { ...native, notifications: { ...native.notifications, ...standInPushToken } };
 }
 
 const services = createServices();

@@ -5,7 +5,9 @@ import type { ConnectivityService, DialogService, SecureStoreService, Services }
 import { spacing } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 
+import { BrowserMapView } from '../map/BrowserMapView';
 import { BrowserTabNavigator } from './BrowserTabNavigator';
+import { createBrowserNotifications } from './notifications';
 
 const connectivity: ConnectivityService = {
   subscribe(listener) {
@@ -47,7 +49,9 @@ export function createBrowserServices(server: Pick<Services, 'apiUrl' | 'cacheSc
     connectivity,
     secureStore,
     dialogs,
+    notifications: createBrowserNotifications(server.apiUrl),
     reportCrash: console.error,
+    MapView: BrowserMapView,
     TabNavigator: BrowserTabNavigator,
     stackOptions,
   };

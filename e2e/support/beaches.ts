@@ -5,7 +5,7 @@ export const OAK_STREET_BEACH_ID = 'il296528';
 export const WAIKIKI_BEACH_ID = 'hi244505';
 
 export function getCard(page: Page, title: string) {
-  return page.getByRole('group', { name: title });
+  return page.getByRole('group', { name: title, exact: true });
 }
 
 /** Opens a beach by its link, and waits until every card has loaded or failed. */

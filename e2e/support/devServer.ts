@@ -25,9 +25,9 @@ export async function startDevServer() {
 
   /** Calls the API and its /dev controls, and throws on an error status. */
   const api = await request.newContext({ baseURL: url, failOnStatusCode: true });
-  await expect(async () => {
-    await api.get('/health/ready').catch(() => Promise.reject(new Error(`API not ready: ${errorOutput}`)));
-  }).toPass({ timeout: 60_000, intervals: [250] });
+  const readiness = expect(() => api.get('/health/ready')).toPass({ timeout: 60_000, intervals: [250] });
+  await Promise.race([readiness, once(serverProcess, 'close')]);
+  if (serverProcess.exitCode !== null) throw new Error(`The dev server exited: ${errorOutput}`);
 
   async function stop() {
     await api.dispose();

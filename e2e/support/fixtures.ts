@@ -65,5 +65,7 @@ export async function setAirplaneMode(page: Page, isEnabled: boolean) {
     const contentType = response.headers.get('content-type') ?? undefined;
     await route.fulfill({ contentType, body: Buffer.from(await response.arrayBuffer()) });
   });
+  // Chromium treats a page that was served this way as public, and would keep it from reaching loopback.
+  await page.context().grantPermissions(['local-network-access'], { origin: process.env.PREVIEW_URL });
   await page.context().setOffline(isEnabled);
 }

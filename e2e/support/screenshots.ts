@@ -19,7 +19,7 @@ function enlargeText() {
   const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]) as CSSStyleRule[];
   const exclusions =
     ':not([data-testid=header-title] *, [data-testid=tab-bar] *, [data-testid=sample-data-mark] *, [role=img] *, [role=slider] *)';
-  for (const rule of rules.filter((rule) => rule.selectorText?.startsWith('.r-fontSize'))) {
+  for (const rule of rules.filter((rule) => rule.selectorText?.startsWith('.r-') && rule.style.fontSize)) {
     const size = parseFloat(rule.style.fontSize);
     const scaledSize = size * (size >= 34 ? 1.3 : size >= 22 ? 1.5 : 2);
     style.append(`${rule.selectorText}${exclusions} { font-size: ${scaledSize}px; line-height: 1.28; }`);

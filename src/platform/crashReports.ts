@@ -27,6 +27,7 @@ export function startCrashReports(dsn: string | undefined): void {
     sendDefaultPii: false,
     sendClientReports: false,
     maxBreadcrumbs: 0,
+    patchGlobalPromise: false,
     enableAutoSessionTracking: false,
     enableAutoPerformanceTracing: false,
     enableAppHangTracking: false,

@@ -3,6 +3,9 @@ import { type ComponentType, createContext, use } from 'react';
 
 import type { IconSymbol } from '@/ui/icons';
 
+import type { MapViewProps } from './map/types';
+import type { NotificationService } from './notifications';
+
 export type Position = { latitude: number; longitude: number };
 
 export type LocationService = {
@@ -42,8 +45,11 @@ export type Services = {
   connectivity: ConnectivityService;
   secureStore: SecureStoreService;
   dialogs: DialogService;
+  notifications: NotificationService;
   /** Reports an error that the error boundary caught. */
   reportCrash: (error: Error) => void;
+  /** Null in an Android build without a Maps SDK key. */
+  MapView: ComponentType<MapViewProps> | null;
   TabNavigator: ComponentType<{ tabs: Tab[] }>;
   /** Options that the stack navigator adds to every screen. */
   stackOptions?: NativeStackNavigationOptions;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useNow } from '@/time/clock';
 import { formatAge } from '@/time/durations';
 import { Badge } from '@/ui/Badge';
+import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme';
 
 import { isStale, type ReadingKind } from './staleness';
 
@@ -55,14 +55,13 @@ export function Provenance({
   );
   if (layout !== 'card') return text;
   return (
-    <View style={styles.card}>
+    <Row>
       {text}
       <Badge label={KIND_LABELS[kind]} tone={kind === 'observed' ? 'accent' : 'neutral'} />
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  cardText: { flex: 1 },
+  cardText: { flex: 1, minWidth: '55%' },
 });

@@ -9,7 +9,7 @@ import { spacing } from '@/ui/theme';
 export const WAVE_LABEL = 'Offshore waves — not breaking surf';
 
 export const NON_SAFETY_NOTICE =
-  'Seaward describes conditions and is not a safety rating. Check lifeguards, flags and official notices before you go in.';
+  'Seaward describes conditions and is not a safety rating. Check lifeguards, flags and official notices.';
 
 /** Open-Meteo's licence requires this link wherever its data shows. */
 export function OpenMeteoCredit(): ReactNode {

@@ -1,7 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 
 import { ApiProvider } from '@/api/ApiProvider';
+import { PushNotifications } from '@/morning-alerts/components/PushNotifications';
 import { getSavedBeachIds } from '@/preferences/store';
+import { AccountSync } from '@/sync/components/AccountSync';
 import { startClock } from '@/time/clock';
 
 import { AppFrame } from './AppFrame';
@@ -16,7 +18,9 @@ export function AppShell(): ReactNode {
     <AppFrame>
       <StoredDataGate>
         <ApiProvider getPinnedBeachIds={getSavedBeachIds}>
+          <AccountSync />
           <RootStack />
+          <PushNotifications />
           <BackgroundTasks />
         </ApiProvider>
       </StoredDataGate>

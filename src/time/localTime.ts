@@ -1,5 +1,4 @@
-import { UTCDate } from '@date-fns/utc';
-import { differenceInCalendarDays, format } from 'date-fns';
+import { differenceInCalendarDays, format, parseISO } from 'date-fns';
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { enUS } from 'date-fns/locale/en-US';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
@@ -25,14 +24,9 @@ function getZoneRule(time: number, timeZone: string): ZoneRule {
   return rule;
 }
 
-/** A date whose fields read as the wall clock in `timeZone`, whatever the phone's own zone. */
-function getWallClock(time: number, timeZone: string): UTCDate {
-  return new UTCDate(time + getZoneRule(time, timeZone).offsetMs);
-}
-
-/** Formats `time` in `timeZone` with a date-fns `pattern` that has no zone token. */
-export function formatLocalTime(time: number, timeZone: string, pattern: string): string {
-  return format(getWallClock(time, timeZone), pattern);
+/** A date whose UTC fields read as the wall clock in `timeZone`. */
+function getWallClock(time: number, timeZone: string): Date {
+  return new Date(time + getZoneRule(time, timeZone).offsetMs);
 }
 
 /** The calendar date in `timeZone`, as yyyy-MM-dd. */
@@ -41,7 +35,12 @@ export function getLocalDate(time: number, timeZone: string): string {
 }
 
 export function getLocalHour(time: number, timeZone: string): number {
-  return getWallClock(time, timeZone).getHours();
+  return getWallClock(time, timeZone).getUTCHours();
+}
+
+/** Formats the calendar date in `timeZone` with a date-fns `pattern` of date tokens alone. */
+export function formatLocalTime(time: number, timeZone: string, pattern: string): string {
+  return format(parseISO(getLocalDate(time, timeZone)), pattern);
 }
 
 /** The instant at which clocks in `timeZone` show `clockTime` (HH:mm) on `localDate`. */
@@ -65,7 +64,10 @@ export function getZoneSuffix(time: number, timeZone: string): string {
 
 /** "9:41 AM" or "9 PM", without a zone: for axes and lists whose heading names the zone. */
 export function formatClockLabel(time: number, timeZone: string): string {
-  return formatLocalTime(time, timeZone, 'h:mm a').replace(':00', '');
+  const wallClock = getWallClock(time, timeZone);
+  // date-fns formats in the phone's zone, so the time is put on a date on which no zone skips an hour.
+  const clock = new Date(2001, 0, 15, wallClock.getUTCHours(), wallClock.getUTCMinutes());
+  return format(clock, 'h:mm a').replace(':00', '');
 }
 
 /** "9:41 AM", or "9:41 AM HST" when the phone is in another zone. */
@@ -75,7 +77,10 @@ export function formatClockTime(time: number, timeZone: string): string {
 
 /** The number of local midnights between `now` and `time`; negative for a past day. */
 export function countDaysAhead(time: number, now: number, timeZone: string): number {
-  return differenceInCalendarDays(getWallClock(time, timeZone), getWallClock(now, timeZone));
+  return differenceInCalendarDays(
+    parseISO(getLocalDate(time, timeZone)),
+    parseISO(getLocalDate(now, timeZone)),
+  );
 }
 
 /** "Today", "Tomorrow", "Yesterday", a weekday within a week, otherwise "Jul 4". */

@@ -25,7 +25,7 @@ export const icons = {
   share: { ios: 'square.and.arrow.up', android: 'share' },
   sun: { ios: 'sun.max', android: 'sunny' },
   thermometer: { ios: 'thermometer.medium', android: 'device_thermostat' },
-  tide: { ios: 'water.waves.and.arrow.up', android: 'water_lux' },
+  tide: { ios: 'water.waves.and.arrow.up', android: 'swap_vert' },
   warning: { ios: 'exclamationmark.triangle', android: 'warning' },
   waves: { ios: 'water.waves', android: 'water' },
   wind: { ios: 'wind', android: 'air' },

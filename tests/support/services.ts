@@ -1,5 +1,6 @@
 import { NativeTabNavigator } from '@/platform/NativeTabNavigator';
 import type { Services } from '@/platform/services';
+import { createFakeNotifications } from '@/tests/morning-alerts/fakeNotifications';
 
 export function createTestServices(overrides: Partial<Services> = {}): Services {
   const secureItems = new Map<string, string>();
@@ -17,7 +18,9 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
       deleteItem: async (key) => void secureItems.delete(key),
     },
     dialogs: { confirm: jest.fn(async () => true), shareText: jest.fn(async () => {}) },
+    notifications: createFakeNotifications(),
     reportCrash: jest.fn(),
+    MapView: null,
     TabNavigator: NativeTabNavigator,
     ...overrides,
   };

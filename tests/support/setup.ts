@@ -3,6 +3,9 @@ import 'react-native-gesture-handler/jestSetup';
 
 import fc from 'fast-check';
 
+import '../saved-beaches/gestureSetup';
+import './FakeWebSocket';
+
 fc.configureGlobal({ seed: 20270110 });
 
 jest.mock('@react-native-async-storage/async-storage', () =>

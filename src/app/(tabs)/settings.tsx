@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { TabPage } from '@/ui/TabPage';
-
-export default function SettingsRoute(): ReactNode {
-  return <TabPage title="Settings">{null}</TabPage>;
-}
+export { SettingsScreen as default } from '@/settings/components/SettingsScreen';

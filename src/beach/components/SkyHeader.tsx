@@ -92,5 +92,5 @@ export function SkyHeader({ beach, topInset }: { beach: Beach; topInset: number 
 const styles = StyleSheet.create({
   titles: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.md },
   // The overlap hides the seam that fractional pixels leave under the last wave.
-  shore: { marginBottom: -1 },
+  shore: { position: 'relative', marginBottom: -1 },
 });

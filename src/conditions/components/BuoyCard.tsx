@@ -42,7 +42,7 @@ function BuoyReport({ buoy }: { buoy: Schemas['BuoyReport'] }): ReactNode {
           <MeasuredValue size="value" measurement={measureHeight(waveHeightFt, units)} />
         </LabeledValue>
       </Row>
-      <Provenance kind="observed" source={`${buoy.source} buoy ${buoy.buoyId}`} observedAt={buoy.time} />
+      <Provenance kind="observed" source={`${buoy.source} ${buoy.buoyId}`} observedAt={buoy.time} />
     </>
   );
 }

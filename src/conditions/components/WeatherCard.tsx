@@ -21,7 +21,7 @@ function ThunderValue({ thunder }: { thunder: number | null }): ReactNode {
   if (thunder === null) return <MeasuredValue measurement={null} size="value" />;
   return (
     <Text variant="heading" color={thunder ? 'notice' : 'text'}>
-      {thunder ? 'Forecast' : 'Not forecast'}
+      {thunder ? 'Expected' : 'Not expected'}
     </Text>
   );
 }

@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { AccountSection } from '@/account/components/AccountSection';
+import { AlertsSection } from '@/morning-alerts/components/AlertsSection';
 import { formatLimits } from '@/planner/limitText';
 import { useUserData } from '@/preferences/store';
 import { NON_SAFETY_NOTICE } from '@/readings/ReadingsFooter';
+import { SyncStatusRow } from '@/sync/components/SyncStatusRow';
 import { icons, type IconSymbol } from '@/ui/icons';
 import { ListRow } from '@/ui/ListRow';
 import { ListSection } from '@/ui/ListSection';
@@ -20,6 +23,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <TabPage title="Settings">
       <Screen>
+        <AccountSection syncStatusRow={<SyncStatusRow />} />
         <ListSection title="Planning">
           <ListRow
             icon={LIMITS_ICON}
@@ -28,6 +32,7 @@ export function SettingsScreen(): ReactNode {
             onPress={() => router.push('/limits')}
           />
         </ListSection>
+        <AlertsSection />
         <UnitsSection />
         <ListSection title="About" footer={NON_SAFETY_NOTICE}>
           <ListRow icon={CREDITS_ICON} title="Data credits" onPress={() => router.push('/credits')} />

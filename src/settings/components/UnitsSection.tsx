@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { updateUnits } from '@/preferences/actions';
 import { useUnits } from '@/preferences/store';
-import { ListRow } from '@/ui/ListRow';
 import { ListSection } from '@/ui/ListSection';
+import { Row } from '@/ui/Row';
 import { SegmentedControl } from '@/ui/SegmentedControl';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
 
 const TEMPERATURE_OPTIONS = [
   { value: 'fahrenheit', label: '°F' },
@@ -22,28 +25,26 @@ export function UnitsSection(): ReactNode {
     units.lengthUnit === 'feet' ? 'mph and distances in miles' : 'km/h and distances in kilometers';
   return (
     <ListSection title="Units" footer={`Wind shows in ${speedAndDistance}.`}>
-      <ListRow
-        title="Temperature"
-        accessory={
-          <SegmentedControl
-            label="Temperature unit"
-            options={TEMPERATURE_OPTIONS}
-            value={units.temperatureUnit}
-            onChange={(temperatureUnit) => updateUnits({ temperatureUnit })}
-          />
-        }
-      />
-      <ListRow
-        title="Height"
-        accessory={
-          <SegmentedControl
-            label="Height unit"
-            options={LENGTH_OPTIONS}
-            value={units.lengthUnit}
-            onChange={(lengthUnit) => updateUnits({ lengthUnit })}
-          />
-        }
-      />
+      <Row isSpread style={styles.row}>
+        <Text variant="unit">Temperature</Text>
+        <SegmentedControl
+          label="Temperature unit"
+          options={TEMPERATURE_OPTIONS}
+          value={units.temperatureUnit}
+          onChange={(temperatureUnit) => updateUnits({ temperatureUnit })}
+        />
+      </Row>
+      <Row isSpread style={styles.row}>
+        <Text variant="unit">Height</Text>
+        <SegmentedControl
+          label="Height unit"
+          options={LENGTH_OPTIONS}
+          value={units.lengthUnit}
+          onChange={(lengthUnit) => updateUnits({ lengthUnit })}
+        />
+      </Row>
     </ListSection>
   );
 }
+
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm } });

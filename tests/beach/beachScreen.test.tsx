@@ -1,0 +1,222 @@
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+
+import type { Schemas } from '@/api/types';
+import { saveBeach } from '@/preferences/actions';
+import { getSavedBeachIds, userDataState } from '@/preferences/store';
+import { advanceTime, pressButton } from '@/tests/support/interactions';
+import { mockServer, renderApp } from '@/tests/support/renderApp';
+import {
+  createConditions,
+  createReadings,
+  createTides,
+  createTidesWithoutStation,
+  JONES_BEACH_ID,
+  NO_VALUE,
+  OAK_STREET_BEACH_ID,
+  type ReadingOverrides,
+} from '@/tests/support/replies';
+
+const WAVES_TITLE = 'Offshore waves — not breaking surf';
+
+async function openBeach({
+  beachId = JONES_BEACH_ID,
+  conditions = createConditions(),
+  tides = createTides(),
+} = {}) {
+  mockServer.onGet(`/beaches/${beachId}/conditions`).reply(200, conditions);
+  mockServer.onGet(`/beaches/${beachId}/tides`).reply(200, tides);
+  const result = await renderApp(`/beaches/${beachId}`);
+  await advanceTime();
+  return result;
+}
+
+function openBeachWithReadings(overrides: ReadingOverrides) {
+  return openBeach({ conditions: createConditions({ readings: createReadings(overrides) }) });
+}
+
+function getCard(title: string) {
+  return screen.getByLabelText(title);
+}
+
+describe('readings', () => {
+  test('a reading shows its value, source, age and kind', async () => {
+    await openBeach();
+
+    expect(getCard('Water')).toHaveTextContent(/72\s°F.*Open-Meteo · 3 h ago.*Modeled/);
+  });
+
+  test('an observed reading names its station and distance', async () => {
+    const station = { id: '44065', name: 'New York Harbor Entrance', distanceMi: 13 };
+    await openBeachWithReadings({ water_temp: { kind: 'observed', source: 'NOAA NDBC', station } });
+
+    expect(getCard('Water')).toHaveTextContent(/NOAA NDBC, New York Harbor Entrance, 13 mi away/);
+  });
+
+  test('the age advances while the screen is open', async () => {
+    await openBeachWithReadings({ water_temp: { observedAt: '2027-07-17T13:23:00Z' } });
+
+    await advanceTime(120_000);
+
+    expect(getCard('Water')).toHaveTextContent(/20 min ago/);
+  });
+
+  test('an old model value is marked stale', async () => {
+    await openBeachWithReadings({ water_temp: { observedAt: '2027-07-16T11:00:00Z' } });
+
+    expect(getCard('Water')).toHaveTextContent(/26 h ago, stale/);
+  });
+
+  test('a missing wave height reads Not known', async () => {
+    await openBeachWithReadings({ wave_height: NO_VALUE });
+
+    expect(within(getCard(WAVES_TITLE)).getByText('Not known')).toBeOnTheScreen();
+  });
+
+  test('a card with two sources says which value came from which', async () => {
+    await openBeachWithReadings({ wind_gust: { source: 'National Weather Service (backup)' } });
+
+    expect(getCard('Wind')).toHaveTextContent(
+      /Speed, Direction: Open-Meteo.*Gusts: National Weather Service/,
+    );
+  });
+
+  test('a direction without swell is called the direction of the waves', async () => {
+    await openBeachWithReadings({ swell_dir: { directionType: 'wave' } });
+
+    expect(getCard(WAVES_TITLE)).toHaveTextContent(/waves from SSE/);
+  });
+
+  test('a lake temperature explains the satellite estimate and the missing forecast', async () => {
+    const readings = createReadings({ water_temp: { isSatelliteEstimate: true } });
+    await openBeach({ beachId: OAK_STREET_BEACH_ID, conditions: createConditions({ readings }) });
+
+    expect(getCard('Water')).toHaveTextContent(/daily satellite estimate.*no water temperature forecast/);
+  });
+
+  test('Retry fills in a card whose provider failed', async () => {
+    await openBeachWithReadings({ water_temp: { ...NO_VALUE, status: 'failed' } });
+    mockServer.onGet(`/beaches/${JONES_BEACH_ID}/conditions`).reply(200, createConditions());
+
+    await pressButton('Retry the water temperature');
+
+    expect(await within(getCard('Water')).findByText(/72/)).toBeOnTheScreen();
+  });
+
+  test('a pending value fills in by itself', async () => {
+    await openBeachWithReadings({ water_temp: { ...NO_VALUE, status: 'pending' } });
+    mockServer.onGet(`/beaches/${JONES_BEACH_ID}/conditions`).reply(200, createConditions());
+
+    await advanceTime(6000);
+
+    expect(getCard('Water')).toHaveTextContent(/72/);
+  });
+});
+
+describe('buoy', () => {
+  test('a report is converted from metric units', async () => {
+    const buoy: Schemas['BuoyReport'] = {
+      buoyId: '44065',
+      name: 'New York Harbor Entrance',
+      distanceMi: 18,
+      time: '2027-07-17T13:10:00Z',
+      waterTempC: 20,
+      waveHeightM: 1,
+      source: 'NOAA NDBC',
+    };
+    await openBeach({ conditions: createConditions({ buoy, buoyStatus: 'reported' }) });
+
+    expect(getCard('Nearest buoy')).toHaveTextContent(/18\smi.*68\s°F.*3\.3\sft/);
+  });
+
+  test('no report today says so', async () => {
+    await openBeach();
+
+    expect(screen.getByText('No buoy reported today')).toBeOnTheScreen();
+  });
+
+  test('a failed check does not claim that no buoy reported', async () => {
+    await openBeach({ conditions: createConditions({ buoyStatus: 'failed' }) });
+
+    expect(getCard('Nearest buoy')).toHaveTextContent(/Couldn’t load the buoy reports/);
+  });
+});
+
+describe('tide', () => {
+  test('the card gives the direction and the next turn', async () => {
+    await openBeach();
+
+    expect(getCard('Tide')).toHaveTextContent(/Rising.*High 4\.3 ft in 3 h 19 min/);
+  });
+
+  test('a screen reader steps through the chart by the hour', async () => {
+    await openBeach();
+
+    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '2.4 ft at 10 AM, Rising' });
+  });
+
+  test('a beach without a station says so instead of showing the card', async () => {
+    await openBeach({ tides: createTidesWithoutStation(JONES_BEACH_ID) });
+
+    expect(screen.getByText('No tide station close enough')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Tide')).toBeNull();
+  });
+
+  test('a failed day offers Retry', async () => {
+    await openBeach({ tides: createTides(['2027-07-17']) });
+
+    expect(screen.getByRole('button', { name: 'Retry the tides' })).toBeOnTheScreen();
+  });
+});
+
+describe('actions', () => {
+  test('the toggle saves the beach', async () => {
+    await openBeach();
+
+    await pressButton('Save beach');
+
+    expect(getSavedBeachIds()).toEqual([JONES_BEACH_ID]);
+  });
+
+  test('a full list refuses another beach with a message', async () => {
+    Array.from({ length: 100 }, (_, index) => saveBeach(`beach${index}`));
+    await openBeach();
+
+    await pressButton('Save beach');
+
+    expect(await screen.findByText(/You can save up to 100 beaches/)).toBeOnTheScreen();
+  });
+
+  test('sharing sends a link to the beach', async () => {
+    const { services } = await openBeach();
+
+    await pressButton('Share beach');
+
+    expect(services.dialogs.shareText).toHaveBeenCalledWith(
+      expect.stringContaining(`beaches/${JONES_BEACH_ID}`),
+    );
+  });
+
+  test('an opened beach becomes the most recent one', async () => {
+    await openBeach();
+
+    expect(userDataState.recentBeachIds).toEqual([JONES_BEACH_ID]);
+  });
+});
+
+test('a link to an unknown beach shows the not-found screen', async () => {
+  await renderApp('/beaches/nosuchbeach');
+
+  expect(await screen.findByText('Beach not found')).toBeOnTheScreen();
+});
+
+test('an unreachable server shows the Offline banner', async () => {
+  mockServer.onAny().networkError();
+
+  await renderApp(`/beaches/${JONES_BEACH_ID}`);
+
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
+});
