@@ -1,7 +1,7 @@
 """Calls every provider for one beach and reports what parsed, for verifying a deployment."""
 
 from collections.abc import AsyncIterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import timedelta
 from typing import Any
 
@@ -54,7 +54,7 @@ def format_check(check: ProviderCheck) -> str:
 
 async def _check(client: ProviderClient, request: ProviderRequest[Any]) -> ProviderCheck:
     try:
-        result = await client.fetch(request, max_age=timedelta(0))
+        result = await client.fetch(replace(request, lifetime=timedelta(0)))
     except ProviderError as error:
         return ProviderCheck(request.url, has_passed=False, detail=str(error))
     if failure := client.gateway.get_failure(request):

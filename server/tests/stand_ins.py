@@ -26,7 +26,10 @@ def provider_transport(clock):
 
 
 @pytest.fixture
-async def gateway(settings, engine, provider_transport, clock):
+async def gateway(monkeypatch, settings, engine, provider_transport, clock):
+    monkeypatch.setattr(
+        "seaward.providers.optional_database.TRANSACTION_TIMEOUT_SECONDS", GENEROUS_TIMEOUT_SECONDS
+    )
     async with open_provider_gateway(settings, engine, provider_transport, clock) as gateway:
         yield gateway
 

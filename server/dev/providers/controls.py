@@ -27,6 +27,11 @@ class ModelAge(ApiModel):
     hours: float
 
 
+async def clear_failures(request: Request) -> None:
+    await request.state.provider_gateway.clear_failures()
+    request.app.state.reply_store.clear()
+
+
 async def clear_caches_afterwards(request: Request) -> AsyncIterator[None]:
     yield
     await request.state.provider_gateway.clear()
@@ -38,18 +43,18 @@ def create_controls_router(transport: StandInTransport) -> APIRouter:
     for child in (_create_scenario_router(transport), transport.notices.create_router()):
         router.include_router(child, dependencies=[Depends(clear_caches_afterwards, scope="function")])
 
-    # The routes below keep cached values, as a recovery of a real provider would.
+    # The routes below keep cached provider values, as a recovery of a real provider would.
 
     @router.delete("/faults", status_code=NO_CONTENT)
     async def clear_faults(request: Request) -> None:
         transport.faults.clear()
         transport.beach_faults.clear()
-        await request.state.provider_gateway.clear_failures()
+        await clear_failures(request)
 
     @router.delete("/beaches/{beach_id}/failed-tide-days", status_code=NO_CONTENT)
     async def restore_tides(beach: BeachDep, request: Request) -> None:
         transport.scenario.restore_tides(beach)
-        await request.state.provider_gateway.clear_failures()
+        await clear_failures(request)
 
     @router.get("/calls")
     async def get_call_counts() -> dict[StandIn, dict[str, int]]:

@@ -14,7 +14,7 @@ from seaward.geo import Point
 from seaward.providers.hourly import get_hour_index
 
 AXIS_RANGE = re.compile(r"\[\((-?[\d.]+)\):\d+:\((-?[\d.]+)\)\]")
-CELL_SIZE_DEG = 0.05
+CELL_SIZE_DEG = 0.1
 SEA_MASK = 1
 
 

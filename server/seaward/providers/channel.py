@@ -55,14 +55,22 @@ class ProviderChannel:
                 await self._budget.spend(self._provider, cost, client_address, self._clock().date())
                 await self._rate_limiter.acquire(cost)
                 async with asyncio.timeout(self._provider.timeout_seconds):
-                    response = await self._http_client.get(url, headers=headers)
+                    response = await self._download(url, headers)
         except (httpx.HTTPError, httpx.InvalidURL, TimeoutError) as error:
             raise ProviderError(f"call failed with {type(error).__name__}") from error
         if response.status_code in THROTTLE_STATUSES:
             self._throttled_until = self._clock() + self._get_throttle_delay(response)
-        if len(response.content) > MAX_REPLY_BYTES:
-            raise ProviderError(f"reply exceeds {MAX_REPLY_BYTES} bytes")
         return response
+
+    async def _download(self, url: str, headers: Mapping[str, str]) -> httpx.Response:
+        content = bytearray()
+        async with self._http_client.stream("GET", url, headers=headers) as response:
+            async for chunk in response.aiter_bytes():
+                content += chunk
+                if len(content) > MAX_REPLY_BYTES:
+                    raise ProviderError(f"reply exceeds {MAX_REPLY_BYTES} bytes")
+        response.headers.pop("Content-Encoding", None)  # `content` is already decoded.
+        return httpx.Response(response.status_code, headers=response.headers, content=bytes(content))
 
     @asynccontextmanager
     async def _acquire_slot(self, client_address: str | None) -> AsyncIterator[None]:

@@ -64,6 +64,7 @@ class ProviderClient:
     ) -> ProviderResult[T]:
         """Return the newest value for `request`, or raise `ProviderError` if there is none.
 
+        A value within its lifetime is always returned from the cache.
         An expired value younger than `max_age` (default: two lifetimes) is returned at once and refreshed
         in the background. An older one is returned only if the refresh fails or times out.
         With `wait=False` the provider's reply is never awaited.
@@ -72,7 +73,7 @@ class ProviderClient:
         entry = self.gateway.cache.get_from_memory(request, self.get_current_time())
         failure = self.gateway.get_failure(request)
         if entry:
-            refresh_failed = (has_timed_out or failure is not None) and self._needs_refresh(request, max_age)
+            refresh_failed = (has_timed_out or failure is not None) and self._is_expired(request)
             return ProviderResult(entry.value, entry.fetched_at, refresh_failed)
         if failure:
             raise ProviderError(failure.message)
@@ -94,11 +95,11 @@ class ProviderClient:
     ) -> None:
         """Start one call for the distinct `items` whose value is missing or expired. `fetch` joins it."""
         requests = {item: build_request(item) for item in items}
-        await self._wait_for(self.gateway.start_load(list(filter(self._needs_refresh, requests.values()))))
+        await self._wait_for(self.gateway.start_load(list(filter(self._is_expired, requests.values()))))
         due_requests = {
             item: request
             for item, request in requests.items()
-            if self._needs_refresh(request) and self.gateway.can_start_refresh(request)
+            if self._is_expired(request) and self.gateway.can_start_refresh(request)
         }
         if due_requests:
             batch = build_batch(list(due_requests))
@@ -106,24 +107,21 @@ class ProviderClient:
 
     async def _update_cache(self, request: ProviderRequest[T], max_age: timedelta | None, wait: bool) -> bool:
         """Try PostgreSQL, then the provider. Return False if the deadline passed first."""
-        if not self._needs_refresh(request, max_age):
+        if not self._is_expired(request):
             return True
         if not await self._wait_for(self.gateway.start_load([request])):
             return False
-        if not self._needs_refresh(request, max_age):
+        if not self._is_expired(request):
             return True
         refresh = self.gateway.start_refresh(request, self.client_address)
         if refresh is None or not wait or self._can_skip_wait(request, max_age):
             return True
         return await self._wait_for({refresh})
 
-    def _needs_refresh(self, request: ProviderRequest[T], max_age: timedelta | None = None) -> bool:
+    def _is_expired(self, request: ProviderRequest[T]) -> bool:
         now = self.get_current_time()
         entry = self.gateway.cache.get_from_memory(request, now)
-        if entry is None:
-            return True
-        age = now - entry.fetched_at
-        return age >= request.get_lifetime(entry.value) or (max_age is not None and age >= max_age)
+        return entry is None or now - entry.fetched_at >= request.get_lifetime(entry.value)
 
     def _can_skip_wait(self, request: ProviderRequest[T], max_age: timedelta | None) -> bool:
         now = self.get_current_time()

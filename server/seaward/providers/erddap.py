@@ -1,4 +1,4 @@
-"""Daily satellite water temperature from ERDDAP servers, fetched in tiles of one degree."""
+"""Daily satellite water temperature from ERDDAP servers, fetched in tiles of two degrees."""
 
 import math
 from dataclasses import dataclass
@@ -15,6 +15,7 @@ from seaward.providers.errors import ProviderError
 from seaward.providers.request import Provider, ProviderRequest
 
 TILE_LIFETIME = timedelta(hours=6)
+TILE_SIZE_DEG = 2
 TILE_MARGIN_DEG = 0.1
 MAX_CELL_DISTANCE_MI = 6.2
 LAND_MASK_BIT = 2
@@ -44,7 +45,7 @@ class Dataset:
 
 
 GLSEA = Dataset(
-    _describe_provider("erddap-glsea"), "GLSEA_ACSPO_GCS", ("sst",), 2, Point(38.9, -92.4), Point(50.5, -75.9)
+    _describe_provider("erddap-glsea"), "GLSEA_ACSPO_GCS", ("sst",), 3, Point(38.9, -92.4), Point(50.5, -75.9)
 )
 MUR = Dataset(
     _describe_provider("erddap-mur"),
@@ -128,6 +129,7 @@ def parse_tile(response: httpx.Response, dataset: Dataset) -> SatelliteTile:
 
 def _format_axis(coordinate: float, minimum: float, maximum: float, stride: int) -> str:
     """A constraint outside the dataset's extent is answered with 404, so both ends are clamped."""
-    edges = (math.floor(coordinate) - TILE_MARGIN_DEG, math.floor(coordinate) + 1 + TILE_MARGIN_DEG)
+    tile_start = coordinate // TILE_SIZE_DEG * TILE_SIZE_DEG
+    edges = (tile_start - TILE_MARGIN_DEG, tile_start + TILE_SIZE_DEG + TILE_MARGIN_DEG)
     start, stop = (min(max(edge, minimum), maximum) for edge in edges)
     return f"[({start:.2f}):{stride}:({stop:.2f})]"

@@ -1,6 +1,7 @@
 """The National Weather Service's grid forecast, which is the backup for Open-Meteo."""
 
 from collections.abc import Iterator
+from dataclasses import replace
 from datetime import datetime, timedelta
 from http import HTTPStatus
 from typing import Annotated, Generic, TypeVar
@@ -15,7 +16,7 @@ from seaward.geo import move_seaward
 from seaward.providers.client import ProviderClient
 from seaward.providers.errors import ProviderError
 from seaward.providers.hourly import MAX_HOUR_COUNT, HourlySeries, ModelForecast, get_hour_index
-from seaward.providers.nws import NWS, build_point_request
+from seaward.providers.nws import NWS, POINT_LIFETIME, build_point_request
 from seaward.providers.request import ProviderRequest, ProviderResult
 from seaward.settings import Settings
 from seaward.units import Metric, Quantity
@@ -133,8 +134,8 @@ def build_grid_request(settings: Settings, grid_cell: str) -> ProviderRequest[Gr
 async def fetch_grid_forecast(client: ProviderClient, beach: Beach) -> ProviderResult[GridForecast] | None:
     """Return None if no grid covers `beach`. Raise `ProviderError` if the service fails."""
     # Point-to-grid mappings change without notice, so a missing cell repeats the lookup once.
-    for max_point_age in (None, MISSING_CELL_LIFETIME):
-        grid_cell = await _find_grid_cell(client, beach, max_point_age)
+    for point_lifetime in (POINT_LIFETIME, MISSING_CELL_LIFETIME):
+        grid_cell = await _find_grid_cell(client, beach, point_lifetime)
         if grid_cell is None:
             return None
         result = await client.fetch(build_grid_request(client.settings, grid_cell))
@@ -143,12 +144,12 @@ async def fetch_grid_forecast(client: ProviderClient, beach: Beach) -> ProviderR
     raise ProviderError(f"nws: grid cell {grid_cell} does not exist")
 
 
-async def _find_grid_cell(client: ProviderClient, beach: Beach, max_age: timedelta | None) -> str | None:
+async def _find_grid_cell(client: ProviderClient, beach: Beach, lifetime: timedelta) -> str | None:
     """Prefer a marine cell, because a land cell has wind but no waves."""
     land_cell = None
     for distance_km in SEAWARD_DISTANCES_KM:
         request = build_point_request(client.settings, *move_seaward(beach, distance_km))
-        point = (await client.fetch(request, max_age=max_age)).value
+        point = (await client.fetch(replace(request, lifetime=lifetime))).value
         if point and point.grid_cell:
             if point.is_marine:
                 return point.grid_cell

@@ -11,7 +11,8 @@ logger = logging.getLogger(__name__)
 T = TypeVar("T")
 
 MAX_CONNECTIONS = 4
-TRANSACTION_TIMEOUT_SECONDS = 3
+TRANSACTION_TIMEOUT_SECONDS = 1.5
+"""Shorter than the time that a request gives the primary model."""
 SUSPENSION_SECONDS = 5
 
 
@@ -29,10 +30,17 @@ class OptionalDatabase:
         async with self._semaphore:
             if loop.time() < self._suspended_until:
                 return None
+            task = asyncio.create_task(self._execute(operation))
             try:
-                async with asyncio.timeout(TRANSACTION_TIMEOUT_SECONDS), self._engine.begin() as connection:
-                    return await operation(connection)
+                # The shield ends the wait on time: cancelling a query on a frozen server takes seconds more.
+                return await asyncio.wait_for(asyncio.shield(task), TRANSACTION_TIMEOUT_SECONDS)
             except (SQLAlchemyError, OSError) as error:
                 logger.warning("Provider database unavailable", extra={"error": type(error).__name__})
                 self._suspended_until = loop.time() + SUSPENSION_SECONDS
                 return None
+            finally:
+                task.cancel()
+
+    async def _execute(self, operation: Callable[[AsyncConnection], Awaitable[T]]) -> T:
+        async with self._engine.begin() as connection:
+            return await operation(connection)

@@ -1,4 +1,5 @@
 import asyncio
+import gzip
 
 import httpx
 import pytest
@@ -132,6 +133,25 @@ async def test_an_intermittent_server_error_is_retried_once(gateway, provider_tr
     provider_transport.responses = [httpx.Response(500)]
 
     assert (await create_client(gateway).fetch(build_request(retries_server_error=True))).value == 2
+
+
+async def test_an_endless_reply_is_abandoned(gateway, provider_transport):
+    async def generate_chunks():
+        while True:
+            yield b" " * 1_000_000
+
+    provider_transport.responses = [httpx.Response(200, content=generate_chunks())]
+
+    with pytest.raises(ProviderError, match="exceeds"):
+        await create_client(gateway).fetch(build_request())
+
+
+async def test_a_compressed_reply_is_decoded(gateway, provider_transport):
+    provider_transport.responses = [
+        httpx.Response(200, content=gzip.compress(b"7"), headers={"Content-Encoding": "gzip"})
+    ]
+
+    assert (await create_client(gateway).fetch(build_request())).value == 7
 
 
 async def test_a_redirect_is_followed(gateway, provider_transport):
