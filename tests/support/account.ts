@@ -1,4 +1,3 @@
-import { requireNativeModule } from 'expo';
 import { act } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
 
@@ -10,7 +9,7 @@ import { advanceTime } from './interactions';
 import { mockServer, renderApp } from './renderApp';
 
 // The preset's mock of the native module returns undefined.
-jest.mocked(requireNativeModule('ExpoCrypto').randomUUID).mockImplementation(randomUUID);
+jest.spyOn(jest.requireActual('expo-crypto'), 'randomUUID').mockImplementation(() => randomUUID());
 
 export const ANA: Member = { id: 'member-ana', email: 'ana@example.com', firstName: 'Ana' };
 export const BEN: Member = { id: 'member-ben', email: 'ben@example.com', firstName: 'Ben' };

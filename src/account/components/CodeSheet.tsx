@@ -54,6 +54,7 @@ export function CodeSheet({ codeRequest }: { codeRequest: CodeRequest }): ReactN
     <Sheet title="Check your email" subtitle={`We sent a code to ${codeRequest.email}`}>
       <TextField
         label="Code"
+        placeholder={'•'.repeat(CODE_DIGIT_COUNT)}
         hint={`${CODE_DIGIT_COUNT} digits. It works once, within 10 minutes.`}
         error={verification.isError ? describeSignInError(verification.error) : undefined}
         value={codeText}

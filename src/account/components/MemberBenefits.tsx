@@ -8,7 +8,7 @@ import { Text } from '@/ui/Text';
 import { radius, spacing, useColors } from '@/ui/theme';
 
 const BENEFITS = [
-  { icon: accountIcons.sync, text: 'Your beaches and limits on every device' },
+  { icon: accountIcons.sync, text: 'Your beaches on every device' },
   { icon: icons.bell, text: 'A morning alert when a window fits' },
   { icon: accountIcons.visibility, text: 'Tell others how clear the water is' },
 ];
@@ -31,7 +31,7 @@ export function MemberBenefits(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.sm },
+  list: { gap: spacing.md },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   iconCircle: { padding: spacing.sm, borderRadius: radius.pill },
   text: { flex: 1 },

@@ -29,6 +29,7 @@ import {
 import { postReport } from '@/visibility/requests';
 
 import { DistanceSuggestions } from './DistanceSuggestions';
+import { UnderwaterScene } from './UnderwaterScene';
 
 function describePostError(error: unknown): string {
   return describeError(error, {
@@ -66,9 +67,11 @@ export function ReportForm({ beach }: { beach: Beach }): ReactNode {
 
   return (
     <Sheet title="Report visibility" subtitle={beach.name}>
+      <UnderwaterScene visibilityFt={visibility.success ? visibility.output : null} />
       <TextField
         label={`Visibility (${symbol})`}
-        hint={`How far you could see underwater, from ${range}.`}
+        placeholder={range}
+        hint="How far you could see underwater."
         error={hasSubmitted ? visibility.issues?.[0].message : undefined}
         value={draft.visibilityText}
         onChangeText={(visibilityText) => updateDraft({ visibilityText })}
