@@ -38,7 +38,8 @@ export function Provenance({
   const observedTime = Date.parse(observedAt);
   const separator = layout === 'column' ? '\n' : ' · ';
   const parts = layout === 'card' ? [source] : [KIND_LABELS[kind], source];
-  const age = formatAge(observedTime, now);
+  // No-break spaces keep the age on one line.
+  const age = formatAge(observedTime, now).replaceAll(' ', '\u00A0');
 
   const text = (
     <Text variant="caption" color="textSecondary" style={layout === 'card' && styles.cardText}>

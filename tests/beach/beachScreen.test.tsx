@@ -151,11 +151,11 @@ describe('tide', () => {
   test('a screen reader steps through the chart by the hour', async () => {
     await openBeach();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '2.4 ft at 10 AM, Rising' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '2.4 ft at 10 AM, Rising' });
   });
 
   test('a beach without a station says so instead of showing the card', async () => {

@@ -77,7 +77,7 @@ function TideScrubber({ beach, segments, layout, width, children }: TideScrubber
       <GestureDetector gesture={scrubGesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label="Tide chart"
           aria-valuemin={0}
           aria-valuemax={24}
