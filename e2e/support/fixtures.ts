@@ -13,6 +13,8 @@ async function connectToServer(context: BrowserContext, server: DevServer) {
 }
 
 type TestFixtures = {
+  /** Runs before every test and its hooks. */
+  serverReset: void;
   /** Opens the app on another device, with storage of its own. */
   openDevice: () => Promise<Page>;
   /** Moves the clocks of the server and of every device to an ISO 8601 time. */
@@ -30,9 +32,15 @@ export const test = base.extend<TestFixtures, { server: DevServer }>({
     { scope: 'worker', timeout: 90_000 },
   ],
   baseURL: async ({}, provide) => provide(process.env.PREVIEW_URL),
+  serverReset: [
+    async ({ server }, provide) => {
+      await server.api.put('/dev/clock', { data: { now: START_TIME } });
+      await server.api.post('/dev/providers/reset');
+      await provide();
+    },
+    { auto: true },
+  ],
   context: async ({ context, server }, provide) => {
-    await server.api.put('/dev/clock', { data: { now: START_TIME } });
-    await server.api.post('/dev/providers/reset');
     await connectToServer(context, server);
     await provide(context);
   },

@@ -8,6 +8,8 @@ type ToggleProps = { label: string; value: boolean; disabled?: boolean; onChange
 /** The system switch in the app's colors. `label` is its accessible name. */
 export function Toggle({ label, value, disabled, onChange }: ToggleProps): ReactNode {
   const colors = useColors();
+  // react-native-web colors the thumb of a switch that is on by a prop of its own.
+  const thumbColors = { thumbColor: colors.onArtwork, activeThumbColor: colors.onArtwork };
   return (
     <Switch
       aria-label={label}
@@ -15,7 +17,7 @@ export function Toggle({ label, value, disabled, onChange }: ToggleProps): React
       disabled={disabled}
       onValueChange={onChange}
       trackColor={{ false: colors.noFit, true: colors.fit }}
-      thumbColor={colors.onArtwork}
+      {...thumbColors}
       ios_backgroundColor={colors.noFit}
     />
   );
