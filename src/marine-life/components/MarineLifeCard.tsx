@@ -24,7 +24,7 @@ import {
 import { MarineLifeSource } from './MarineLifeSource';
 import { SpeciesPicture } from './SpeciesPicture';
 
-const MARINE_LIFE_ICON: IconSymbol = { ios: 'fish', android: 'set_meal' };
+const MARINE_LIFE_ICON: IconSymbol = { ios: 'fish', android: 'scuba_diving' };
 const PREVIEW_COUNT = 3;
 const PICTURE_SIZE = 64;
 const LOADED_CONTENT_HEIGHT = 290;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useUnits } from '@/preferences/store';
 import { useNow } from '@/time/clock';
@@ -15,11 +16,13 @@ export function MarineLifeSource({ marineLife }: { marineLife: MarineLife }): Re
   const now = useNow();
   const searchRadius = formatMeasurement(measureDistance(marineLife.radiusMi, useUnits()));
   return (
-    <Row isSpread>
-      <Text variant="caption" color="textSecondary">
+    <Row>
+      <Text variant="caption" color="textSecondary" style={styles.text}>
         {marineLife.source}, within {searchRadius} · {formatAge(Date.parse(marineLife.fetchedAt), now)}
       </Text>
       <Badge label="Observed" tone="accent" />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ text: { flex: 1 } });
