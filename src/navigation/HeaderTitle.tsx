@@ -7,16 +7,16 @@ import { Text } from '@/ui/Text';
 /** The native header has a fixed height, so its text grows only a little. */
 const MAX_HEADER_TEXT_SCALE = 1.15;
 /** The width of one header button with its margins. */
-const BUTTON_SLOT_WIDTH = 60;
+const BUTTON_SLOT_WIDTH = 68;
 
-type HeaderTitleProps = { title: string; subtitle?: string; buttonCount?: number };
+type HeaderTitleProps = { title: string; subtitle?: string };
 
-/** A centered two-line title that stays clear of `buttonCount` buttons on either side. */
-export function HeaderTitle({ title, subtitle, buttonCount = 1 }: HeaderTitleProps): ReactNode {
+/** A centered two-line title that stays clear of a button on either side. */
+export function HeaderTitle({ title, subtitle }: HeaderTitleProps): ReactNode {
   const { width } = useWindowDimensions();
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_HEADER_TEXT_SCALE, style: styles.text };
   return (
-    <View testID="header-title" style={{ maxWidth: width - 2 * buttonCount * BUTTON_SLOT_WIDTH }}>
+    <View testID="header-title" style={{ maxWidth: width - 2 * BUTTON_SLOT_WIDTH }}>
       <Text role="heading" variant="heading" {...textProps}>
         {title}
       </Text>

@@ -50,4 +50,4 @@ export function ScreenFailure({ subject, query }: FailureProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ message: { flexShrink: 1 } });
+const styles = StyleSheet.create({ message: { flex: 1, minWidth: '55%' } });

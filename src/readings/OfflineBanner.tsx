@@ -7,7 +7,5 @@ import { icons } from '@/ui/icons';
 /** Renders nothing while the server is reachable. */
 export function OfflineBanner(): ReactNode {
   if (!useIsOffline()) return null;
-  return (
-    <Banner icon={icons.offline} title="Offline" message="Showing the last values this phone received." />
-  );
+  return <Banner icon={icons.offline} title="Offline" message="Values update when you’re back online." />;
 }

@@ -14,7 +14,10 @@ import { ShareButton } from './ShareButton';
 
 const FADE = { transitionProperty: 'opacity', transitionDuration: '150ms' } as const;
 
-/** The native header: clear over the sky, and opaque with the beach's name once that has scrolled away. */
+/**
+ * The native header: clear over the sky, and opaque with the beach's name once that has scrolled away,
+ * when Share makes room for the name.
+ */
 export function BeachNavigationBar({ beach, isOpaque }: { beach: Beach; isOpaque: boolean }): ReactNode {
   const colors = useColors();
   const height = useHeaderHeight();
@@ -34,12 +37,10 @@ export function BeachNavigationBar({ beach, isOpaque }: { beach: Beach; isOpaque
           headerTransparent: true,
           headerStyle: { backgroundColor: 'transparent' },
           headerTitle: () =>
-            isOpaque && (
-              <HeaderTitle title={beach.name} subtitle={formatBeachLocation(beach)} buttonCount={2} />
-            ),
+            isOpaque && <HeaderTitle title={beach.name} subtitle={formatBeachLocation(beach)} />,
           headerRight: () => (
             <View style={styles.actions}>
-              <ShareButton beach={beach} />
+              {!isOpaque && <ShareButton beach={beach} />}
               <SaveButton beach={beach} />
             </View>
           ),

@@ -21,6 +21,7 @@ const SUBJECT = 'the waves';
 function describePeriodAndDirection(readings: Reading[]): string {
   const period = getReadingValue(readings, 'wave_period');
   const direction = getReadingValue(readings, 'swell_dir');
+  if (period === null && direction === null) return 'Period and direction not known';
   const directionSubject = findReading(readings, 'swell_dir')?.directionType === 'swell' ? 'swell' : 'waves';
   return [
     period === null ? 'Period not known' : `${Math.round(period)} s period`,

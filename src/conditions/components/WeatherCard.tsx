@@ -30,13 +30,7 @@ export function WeatherCard({ beach }: { beach: Beach }): ReactNode {
   const query = useConditions(beach.id);
   const units = useUnits();
   return (
-    <ReadingCard
-      icon={WEATHER_ICON}
-      title="Weather this hour"
-      subject={SUBJECT}
-      query={query}
-      contentHeight={86}
-    >
+    <ReadingCard icon={WEATHER_ICON} title="Weather" subject={SUBJECT} query={query} contentHeight={86}>
       {({ readings }) => (
         <>
           <Row>

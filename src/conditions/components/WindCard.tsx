@@ -23,6 +23,7 @@ const SUBJECT = 'the wind';
 function describeGustAndDirection(readings: Reading[], units: Units): string {
   const gust = measureSpeed(getReadingValue(readings, 'wind_gust'), units);
   const direction = getReadingValue(readings, 'wind_dir');
+  if (gust === null && direction === null) return 'Gusts and direction not known';
   return [
     gust === null ? 'Gusts not known' : `Gusts ${formatMeasurement(gust)}`,
     direction === null ? 'direction not known' : `from ${formatCompassPoint(direction)}`,
