@@ -12,7 +12,7 @@ import {
 import { type Fit, LIMIT_NAMES, type LimitName, type ValueName, type Verdict } from './fit';
 import type { RatedHour } from './timeline';
 
-export const FIT_LABELS: Record<Fit, string> = {
+const FIT_LABELS: Record<Fit, string> = {
   fit: 'fits',
   no_fit: 'doesn’t fit',
   unknown: 'is not known',

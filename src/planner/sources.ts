@@ -4,7 +4,7 @@ import { isStale } from '@/readings/staleness';
 /** A forecast series under the name that the screen gives it. */
 export type NamedSeries = { name: string; series: Schemas['Provenance'] };
 
-export function listPlanningSeries({ series }: Schemas['Forecast']): NamedSeries[] {
+export function listPlanningSeries({ series }: { series: Schemas['PlanningSeries'] }): NamedSeries[] {
   return [
     { name: 'waves', series: series.waveHeight },
     { name: 'wind', series: series.windSpeed },

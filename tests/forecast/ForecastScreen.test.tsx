@@ -41,7 +41,7 @@ describe('7 days', () => {
   test('a failed check of the risk is stated', async () => {
     await renderPlanning('forecast', { notices: null });
 
-    expect(await screen.findByText('Couldn’t load the latest rip current risk.')).toBeOnTheScreen();
+    expect(await screen.findByText('Couldn’t check the rip current risk')).toBeOnTheScreen();
   });
 
   test('today expands to its remaining hours', async () => {
@@ -50,6 +50,18 @@ describe('7 days', () => {
     await press('button', /^Today/);
 
     expect(screen.getAllByTestId('hour-row')).toHaveLength(15);
+  });
+
+  test('an hour reads as one element to a screen reader', async () => {
+    await renderPlanning('forecast', { forecast: createForecast(() => ({ thunder: true })) });
+
+    await press('button', /^Today/);
+
+    expect(
+      screen.getByLabelText(
+        '9 AM. Waves 2.0 ft, 8 s. Wind 8 mph SSW, gusts 13 mph. Air 79°F, 10% rain. Thunderstorms forecast',
+      ),
+    ).toBeOnTheScreen();
   });
 
   test('a retry that fails again keeps the day marked as missing', async () => {

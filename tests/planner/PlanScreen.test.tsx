@@ -91,7 +91,7 @@ describe('the chart', () => {
     await act(async () => updateUnits({ lengthUnit: 'meters' }));
 
     expect(screen.getByText('0.94 m')).toBeOnTheScreen();
-    expect(screen.getByText('Waves up to 0.91 m', HIDDEN)).toBeOnTheScreen();
+    expect(screen.getByText('Offshore waves up to 0.91 m', HIDDEN)).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import type { Beach } from '@/catalog/beaches';
@@ -22,13 +22,14 @@ const TIDE_ROW_HEIGHT = 36;
 function TideTurn({ event, timeZone }: { event: Schemas['TideEvent']; timeZone: string }): ReactNode {
   const height = formatMeasurement(measureHeight(event.heightFt, useUnits()));
   const time = formatClockLabel(Date.parse(event.time), timeZone);
+  const hasLargeText = useWindowDimensions().fontScale > 1.2;
   const isHigh = event.type === 'H';
   return (
     <View
       accessible
       role="img"
       aria-label={`${isHigh ? 'High' : 'Low'} tide, ${height} at ${time}`}
-      style={styles.turn}
+      style={[styles.turn, hasLargeText && styles.wideTurn]}
     >
       <Text variant="captionStrong" style={styles.narrow}>
         {isHigh ? '↑' : '↓'} {height}
@@ -80,6 +81,7 @@ export function DayTides({ beach, date, query }: DayTidesProps): ReactNode {
 const styles = StyleSheet.create({
   turns: { columnGap: 0 },
   turn: { minWidth: '25%', paddingRight: spacing.xs },
+  wideTurn: { minWidth: '50%' },
   // Four turns have to share one line on a 320 pt screen.
   narrow: { fontVariant: ['proportional-nums'], letterSpacing: -0.2 },
   missing: { minHeight: TIDE_ROW_HEIGHT, alignContent: 'center', columnGap: 0 },

@@ -7,8 +7,7 @@ import { summarizeDay } from '@/forecast/daySummary';
 import { useDisplayStates } from '@/notices/hooks/useDisplayStates';
 import { useNotices } from '@/notices/hooks/useNotices';
 import { getDefaultRiskLabel } from '@/notices/presentation';
-import { InlineFailure } from '@/readings/LoadFailure';
-import { Card } from '@/ui/Card';
+import { WarningLine } from '@/planner/components/WarningLine';
 
 import { DayCard } from './DayCard';
 import type { TidesQuery } from './DayTides';
@@ -34,12 +33,7 @@ export function SevenDays({ beach, forecast, days, tidesQuery }: SevenDaysProps)
   return (
     <>
       {riskState !== 'current' && riskState !== 'loading' && (
-        <Card>
-          <InlineFailure
-            subject={`the latest ${getDefaultRiskLabel(beach).toLowerCase()}`}
-            query={noticesQuery}
-          />
-        </Card>
+        <WarningLine tone="notice" label={`Couldn’t check the ${getDefaultRiskLabel(beach).toLowerCase()}`} />
       )}
       {summaries.map((day) => (
         <DayCard

@@ -12,6 +12,8 @@ import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
 const AXIS_LABELS = ['12 AM', '6 AM', 'Noon', '6 PM'];
+/** Each label has a quarter of the grid's width. */
+const MAX_AXIS_TEXT_SCALE = 1.15;
 const MIN_DAY_COLUMN_WIDTH = 48;
 
 function GridRow({
@@ -67,9 +69,15 @@ export function WeekGrid({ days, hours, timeZone }: WeekGridProps): ReactNode {
           ))}
         </View>
       </View>
-      <View aria-hidden style={[styles.grid, { marginLeft: dayColumnWidth }]}>
+      <View role="img" aria-hidden style={[styles.grid, { marginLeft: dayColumnWidth }]}>
         {AXIS_LABELS.map((label) => (
-          <Text key={label} variant="caption" color="textSecondary" style={styles.fill}>
+          <Text
+            key={label}
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_AXIS_TEXT_SCALE}
+            style={styles.fill}
+          >
             {label}
           </Text>
         ))}

@@ -24,7 +24,8 @@ export function Adjustable({
   return (
     <View
       accessible
-      role="slider"
+      // iOS derives no adjustable trait from role="slider".
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={stepCount - 1}

@@ -66,7 +66,10 @@ export function ChartRows({ timeline, ...position }: ChartRowsProps): ReactNode 
     .join(', ');
   return (
     <>
-      <ChartRow label={`Waves up to ${formatLimit('maxWaveFt', limits.maxWaveFt, units)}`} {...position}>
+      <ChartRow
+        label={`Offshore waves up to ${formatLimit('maxWaveFt', limits.maxWaveFt, units)}`}
+        {...position}
+      >
         <LimitBars bars={listBars(hours, 'waveHeightFt', ['wave'])} limit={limits.maxWaveFt} />
       </ChartRow>
       <ChartRow label={`Wind up to ${windLimit}`} {...position}>

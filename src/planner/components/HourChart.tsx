@@ -47,12 +47,12 @@ export function HourChart({ timeline, timeZone, selectedIndex, onSelect }: HourC
     return () => scrollX.removeListener(listenerId);
   }, [scrollX]);
 
-  // Brings an hour that was selected by stepping into view.
+  // Keeps the selected hour in view. Scrolling no further than that keeps a scrub under the finger.
   useEffect(() => {
-    const left = getColumnLeft(selectedIndex) - scrollOffsetRef.current;
-    if (left >= 0 && left + COLUMN_WIDTH <= viewportWidth) return;
-    const x = Math.max(0, getColumnLeft(selectedIndex) - viewportWidth / 2);
-    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+    const minOffset = getColumnLeft(selectedIndex + 1) + CHART_PADDING - viewportWidth;
+    const maxOffset = selectedIndex * COLUMN_WIDTH;
+    const x = Math.min(Math.max(scrollOffsetRef.current, minOffset), maxOffset);
+    if (x !== scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
   }, [selectedIndex, viewportWidth, isMotionReduced]);
 
   const selectAt = ({ x }: { x: number }): void => onSelect(getColumnIndex(x, timeline.length));

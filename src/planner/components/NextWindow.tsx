@@ -7,6 +7,7 @@ import type { RatedHour } from '@/planner/timeline';
 import { findNextWindow, isAfterDark } from '@/planner/windows';
 import { formatWindow } from '@/planner/windowText';
 import { useNow } from '@/time/clock';
+import { getZoneSuffix } from '@/time/localTime';
 import { icons } from '@/ui/icons';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
@@ -32,6 +33,7 @@ export function NextWindow({ hours, timeZone, context }: NextWindowProps): React
       </View>
     );
   }
+  const hasZoneSuffix = getZoneSuffix(now, timeZone) !== '';
   return (
     <View testID="next-window" style={styles.summary}>
       <View style={styles.header}>
@@ -44,7 +46,7 @@ export function NextWindow({ hours, timeZone, context }: NextWindowProps): React
           onPress={() => context.shareWindow(window)}
         />
       </View>
-      <Text role="heading" variant="value">
+      <Text role="heading" variant={hasZoneSuffix ? 'subtitle' : 'value'}>
         {formatWindow(window, now, timeZone)}
       </Text>
       <WindowWarnings

@@ -42,6 +42,7 @@ export function PlanContent({ beach, forecast }: { beach: Beach; forecast: Schem
               <WindowRow
                 key={window.start}
                 title={formatWindow(window, now, beach.timeZone)}
+                hasLongTitle
                 window={window}
                 note={isAfterDark(window) ? 'after dark' : null}
                 context={context}

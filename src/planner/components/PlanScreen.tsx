@@ -22,7 +22,7 @@ function PlanSkeleton(): ReactNode {
       <Card accessible role="progressbar" aria-label="Loading the forecast">
         <Skeleton height={16} width="45%" />
         <Skeleton height={32} width="75%" />
-        <Skeleton height={270} />
+        <Skeleton height={278} />
         <Skeleton height={114} />
       </Card>
       <LimitsEditor />

@@ -13,14 +13,18 @@ type PresetChipProps = { label: string; isSelected: boolean; isDisabled?: boolea
 
 function PresetChip({ label, isSelected, isDisabled, onPress }: PresetChipProps): ReactNode {
   const colors = useColors();
-  const idleBackground = isDisabled ? colors.inset : colors.card;
+  const idleBackground = isDisabled ? undefined : colors.card;
   const idleColor = isDisabled ? 'textSecondary' : 'text';
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       disabled={isDisabled}
-      style={[styles.chip, { backgroundColor: isSelected ? colors.accent : idleBackground }]}
+      style={[
+        styles.chip,
+        { backgroundColor: isSelected ? colors.accent : idleBackground },
+        isDisabled && { borderWidth: 1, borderColor: colors.noFit },
+      ]}
       onPress={() => {
         playSelectionHaptic();
         onPress();

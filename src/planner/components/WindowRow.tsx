@@ -19,6 +19,8 @@ const MIN_SINGLE_LINE_SCREEN_WIDTH = 375;
 
 type WindowRowProps = {
   title: string;
+  /** Puts the conditions under the title, for a list whose titles include the day. */
+  hasLongTitle?: boolean;
   window: FitWindow;
   /** Follows the waves and wind: "rising" or "after dark". */
   note: string | null;
@@ -26,9 +28,9 @@ type WindowRowProps = {
 };
 
 /** A window in a list: its highest waves and wind, its warnings and a share button. */
-export function WindowRow({ title, window, note, context }: WindowRowProps): ReactNode {
+export function WindowRow({ title, hasLongTitle, window, note, context }: WindowRowProps): ReactNode {
   const { limits, units } = useUserData();
-  const isStacked = useWindowDimensions().width < MIN_SINGLE_LINE_SCREEN_WIDTH;
+  const isStacked = useWindowDimensions().width < MIN_SINGLE_LINE_SCREEN_WIDTH || hasLongTitle;
   const wave = formatWaveAgainstLimit(
     findMaximum(window.hours.map((hour) => hour.waveHeightFt)),
     limits.maxWaveFt,
