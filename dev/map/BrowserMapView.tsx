@@ -1,3 +1,5 @@
+import { type Camera, clampZoom, projectCoordinate, unprojectPoint } from '@/platform/map/camera';
+import type { MapViewProps } from '@/platform/map/types';
 import {
   type MouseEvent,
   type PointerEvent,
@@ -8,8 +10,6 @@ import {
 } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { type Camera, clampZoom, projectCoordinate, unprojectPoint } from '@/platform/map/camera';
-import type { MapViewProps } from '@/platform/map/types';
 
 import { BrowserMarkers } from './BrowserMarkers';
 import { BrowserTiles } from './BrowserTiles';

@@ -6,6 +6,7 @@ import {
   MAX_ZOOM,
   projectCoordinate,
   type Size,
+  unprojectPoint,
 } from '@/platform/map/camera';
 
 /** Room for a marker at the sides, and for the controls and the tab bar above and below. */
@@ -15,6 +16,8 @@ const VERTICAL_PADDING = 130;
 const MAX_ZOOM_TOLERANCE = 0.4;
 /** The card covers the window from about this fraction of its height down. */
 const CARD_TOP_RATIO = 0.6;
+/** A marker at this fraction of the window's height is above the tallest card. */
+const ABOVE_CARD_RATIO = 0.25;
 
 export function frameCoordinates(coordinates: readonly Coordinate[], windowSize: Size): Camera {
   const width = windowSize.width - 2 * HORIZONTAL_PADDING;
@@ -36,4 +39,10 @@ export function frameCluster(
 export function isUnderCard(coordinate: Coordinate, camera: Camera, windowSize: Size): boolean {
   const offsetY = projectCoordinate(coordinate, camera.zoom).y - projectCoordinate(camera, camera.zoom).y;
   return 0.5 + offsetY / windowSize.height > CARD_TOP_RATIO;
+}
+
+/** Returns `camera` panned so that `coordinate` is above the card. */
+export function panAboveCard(coordinate: Coordinate, { zoom }: Camera, windowSize: Size): Camera {
+  const { x, y } = projectCoordinate(coordinate, zoom);
+  return { ...unprojectPoint({ x, y: y + (0.5 - ABOVE_CARD_RATIO) * windowSize.height }, zoom), zoom };
 }

@@ -2,7 +2,7 @@ import { type ComponentType, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { getAllBeaches } from '@/catalog/beaches';
-import { frameCluster, frameCoordinates, isUnderCard } from '@/map/cameraTargets';
+import { frameCluster, frameCoordinates, isUnderCard, panAboveCard } from '@/map/cameraTargets';
 import { useMapCamera } from '@/map/hooks/useMapCamera';
 import { createPin, getCoordinates } from '@/map/pins';
 import { MAINLAND, type MapRegion } from '@/map/regions';
@@ -41,9 +41,10 @@ export function BeachMap({ MapView }: { MapView: ComponentType<MapViewProps> }):
   }
 
   function openCluster(members: MapPin[]): void {
-    const target = frameCluster(getCoordinates(members), camera, windowSize);
-    setCard(target ? null : { kind: 'chooser', pins: members });
-    if (target) moveCamera(target);
+    const coordinates = getCoordinates(members);
+    const closerCamera = frameCluster(coordinates, camera, windowSize);
+    setCard(closerCamera ? null : { kind: 'chooser', pins: members });
+    moveCamera(closerCamera ?? panAboveCard(frameCoordinates(coordinates, windowSize), camera, windowSize));
   }
 
   function showRegion(region: MapRegion): void {

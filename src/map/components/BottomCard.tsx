@@ -9,7 +9,7 @@ import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, radius, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-const MAX_HEIGHT_RATIO = 0.55;
+const MAX_HEIGHT_RATIO = 0.5;
 
 type BottomCardProps = { onClose: () => void; children: ReactNode };
 

@@ -92,7 +92,6 @@ export function ClusteredTileMap({
   return (
     <SelectionContext value={{ selectedPin, onPinPress }}>
       <ClusteredMapView
-        // @ts-expect-error The library forwards `ref` to the native map, but declares itself as a class.
         ref={mapRef}
         testID="map"
         style={StyleSheet.absoluteFill}

@@ -1,3 +1,4 @@
+/// <reference path="./zipAsset.d.ts" />
 import { Asset } from 'expo-asset';
 import { unzipSync } from 'fflate';
 
