@@ -48,10 +48,12 @@ async def list_tokens_by_member(
     session: AsyncSession, member_ids: Collection[UUID], now: datetime
 ) -> dict[UUID, list[PushToken]]:
     """Omits the members without a device, and the devices of sessions that expired and await the purge."""
+    # A subquery is always a key lookup. For a join, the planner scans all sessions for each batch.
+    expires_at = select(MemberSession.expires_at).where(MemberSession.id == PushTokenRow.session_id)
     rows = await session.exec(
-        select(PushTokenRow.member_id, PushTokenRow.token, PushTokenRow.platform)
-        .join(MemberSession, col(MemberSession.id) == PushTokenRow.session_id)
-        .where(col(PushTokenRow.member_id).in_(member_ids), MemberSession.expires_at > now)
+        select(PushTokenRow.member_id, PushTokenRow.token, PushTokenRow.platform).where(
+            col(PushTokenRow.member_id).in_(member_ids), expires_at.scalar_subquery() > now
+        )
     )
     tokens_by_member = defaultdict(list)
     for member_id, token, platform in rows:
