@@ -1,5 +1,5 @@
 import type { Beach } from '@/catalog/beaches';
-import { findStaleTime, type NamedSeries } from '@/planner/sources';
+import { findStaleTime, listPlanningSeries, type NamedSeries } from '@/planner/sources';
 import { buildTimeline, getUpcomingRange, type RatedHour, rateHours } from '@/planner/timeline';
 import { findWindows, type FitWindow } from '@/planner/windows';
 import type { Limits } from '@/preferences/model';
@@ -18,11 +18,7 @@ type PreviewInput = { beach: Beach; summary: BeachSummary; limits: Limits; alert
 export function buildAlertPreview({ beach, summary, limits, alertTime, now }: PreviewInput): AlertPreview {
   const range = getUpcomingRange(alertTime, ALERT_HOUR_COUNT);
   const hours = rateHours(buildTimeline(summary.hours, range, beach), limits);
-  const namedSeries = [
-    { name: 'waves', series: summary.series.waveHeight },
-    { name: 'wind', series: summary.series.windSpeed },
-    { name: 'gusts', series: summary.series.windGust },
-  ];
+  const namedSeries = listPlanningSeries(summary);
   if (findStaleTime(namedSeries, now) !== null) return { hours, namedSeries, verdict: 'stale' };
   const [window] = findWindows(hours);
   if (window) return { hours, namedSeries, verdict: 'window', window };

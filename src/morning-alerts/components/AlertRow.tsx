@@ -8,13 +8,14 @@ import { useAlertSwitch } from '@/morning-alerts/hooks/useAlertSwitch';
 import type { SavedBeach } from '@/preferences/model';
 import { useNow } from '@/time/clock';
 import { ListRow } from '@/ui/ListRow';
-import { spacing } from '@/ui/theme';
+import { spacing, useColors } from '@/ui/theme';
 import { Toggle } from '@/ui/Toggle';
 
 type AlertRowProps = { beach: Beach; alert: SavedBeach; areAlertsUnavailable: boolean };
 
 /** One saved beach in Settings. Its text opens the alert's sheet, and its switch works in place. */
 export function AlertRow({ beach, alert, areAlertsUnavailable }: AlertRowProps): ReactNode {
+  const colors = useColors();
   const switchAlert = useAlertSwitch();
   const time = formatAlertTime(alert.alertLocalTime, beach.timeZone, useNow());
   return (
@@ -26,6 +27,7 @@ export function AlertRow({ beach, alert, areAlertsUnavailable }: AlertRowProps):
           onPress={() => router.push(`/morning-alert/${beach.id}`)}
         />
       </View>
+      <View style={[styles.separator, { backgroundColor: colors.inset }]} />
       <Toggle
         label={`Morning alert for ${beach.name}`}
         value={alert.alertEnabled}
@@ -39,4 +41,5 @@ export function AlertRow({ beach, alert, areAlertsUnavailable }: AlertRowProps):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   link: { flex: 1 },
+  separator: { width: 1, height: 32 },
 });

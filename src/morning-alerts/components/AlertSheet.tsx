@@ -21,8 +21,8 @@ export function AlertSheet({ beach }: { beach: Beach }): ReactNode {
   const sheet = (
     <Sheet title="Morning alert" subtitle={beach.name}>
       <OfflineBanner />
-      <DeliveryNotice hasEnabledAlert={isMember && alert.alertEnabled} />
       {isMember && <AlertControls beach={beach} />}
+      <DeliveryNotice hasEnabledAlert={isMember && alert.alertEnabled} />
       {!isMember && isSessionLoaded && <SignInOffer onSignIn={() => setHasStartedSignIn(true)} />}
       <PreviewCard beach={beach} alertLocalTime={alert.alertLocalTime} />
     </Sheet>

@@ -9,7 +9,7 @@ import { ForecastFooter } from '@/planner/components/ForecastFooter';
 import { WindowWarnings } from '@/planner/components/WindowWarnings';
 import { formatLimits } from '@/planner/limitText';
 import type { RatedHour } from '@/planner/timeline';
-import { formatHourRange, formatWindowPeaks } from '@/planner/windowText';
+import { formatFitCount, formatHourRange, formatWindowPeaks } from '@/planner/windowText';
 import { useUnits, useUserData } from '@/preferences/store';
 import { InlineFailure } from '@/readings/LoadFailure';
 import { useSummary } from '@/summaries/hooks/useSummaries';
@@ -37,7 +37,7 @@ function Verdict({ preview, timeZone }: { preview: AlertPreview; timeZone: strin
     const { title, message } = VERDICT_TEXTS[preview.verdict];
     return (
       <View>
-        <Text variant="value" color={preview.verdict === 'stale' ? 'notice' : 'text'}>
+        <Text variant="subtitle" color={preview.verdict === 'stale' ? 'notice' : 'text'}>
           {title}
         </Text>
         <Text>{message}</Text>
@@ -47,11 +47,11 @@ function Verdict({ preview, timeZone }: { preview: AlertPreview; timeZone: strin
   const { wave, wind } = formatWindowPeaks(preview.window, units);
   return (
     <View>
-      <Text variant="value" color="accent">
+      <Text variant="subtitle" color="accent">
         Fits {formatHourRange(preview.window, timeZone)}
       </Text>
       <Text>
-        Waves up to {wave}, wind up to {wind}
+        Waves up to {wave}, wind {wind}
       </Text>
     </View>
   );
@@ -60,11 +60,17 @@ function Verdict({ preview, timeZone }: { preview: AlertPreview; timeZone: strin
 function LabeledStrip({ hours, timeZone }: { hours: RatedHour[]; timeZone: string }): ReactNode {
   const labeledHours = hours.filter((_hour, index) => index % HOURS_PER_AXIS_LABEL === 0);
   return (
-    <View aria-hidden style={styles.strip}>
+    <View accessible role="img" aria-label={formatFitCount(hours)} style={styles.strip}>
       <FitStrip hours={hours} size="large" />
       <View style={styles.axis}>
         {labeledHours.map(({ start }) => (
-          <Text key={start} variant="caption" color="textSecondary" style={styles.axisLabel}>
+          <Text
+            key={start}
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}
+            style={styles.axisLabel}
+          >
             {formatClockLabel(start, timeZone)}
           </Text>
         ))}
@@ -81,6 +87,9 @@ export function PreviewCard({ beach, alertLocalTime }: { beach: Beach; alertLoca
   const { summary } = query;
   const alertTime = getNextAlertTime(alertLocalTime, beach.timeZone, now);
   const preview = summary && buildAlertPreview({ beach, summary, limits, alertTime, now });
+  const hasFailed = preview
+    ? preview.namedSeries.some(({ series }) => series.status === 'failed')
+    : !query.isLoading;
   return (
     <>
       <Card>
@@ -89,14 +98,16 @@ export function PreviewCard({ beach, alertLocalTime }: { beach: Beach; alertLoca
         {preview?.verdict === 'window' && (
           <WindowWarnings window={preview.window} notices={summary?.notices} />
         )}
-        {preview && <LabeledStrip hours={preview.hours} timeZone={beach.timeZone} />}
+        {preview && preview.verdict !== 'stale' && (
+          <LabeledStrip hours={preview.hours} timeZone={beach.timeZone} />
+        )}
         {!preview && query.isLoading && (
           <>
-            <Skeleton height={54} width="70%" />
+            <Skeleton height={48} width="70%" />
             <Skeleton height={STRIP_WITH_AXIS_HEIGHT} />
           </>
         )}
-        {!preview && !query.isLoading && <InlineFailure subject="the forecast" query={query} />}
+        {hasFailed && <InlineFailure subject="the forecast" query={query} />}
         <Divider />
         <Text color="textSecondary">Your limits: {formatLimits(limits, units).toLowerCase()}</Text>
       </Card>

@@ -31,7 +31,8 @@ export function PushNotifications(): ReactNode {
   useEffect(
     () =>
       notifications.addTapListener(() => {
-        router.dismissTo('/');
+        if (router.canDismiss()) router.dismissAll();
+        router.navigate('/');
         for (const beachId of getSavedBeachIds()) {
           void queryClient.invalidateQueries({ queryKey: createBeachQueryKey(beachId) });
         }

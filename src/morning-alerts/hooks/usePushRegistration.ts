@@ -4,6 +4,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { createMemberQueryKey, useMember, useMemberApi } from '@/account/store';
 import type { Schemas } from '@/api/types';
+import type { NotificationService } from '@/platform/notifications';
 import { useServices } from '@/platform/services';
 
 import { useNotificationPermission } from './useNotificationPermission';
@@ -23,9 +24,13 @@ export function createTokenQueryKey(memberId: string): string[] {
 /** Stores `token` as the session's device, or removes the device for null. */
 async function writeRegistration(
   api: AxiosInstance,
+  notifications: NotificationService,
   token: Schemas['PushTokenRegistration'] | null,
 ): Promise<null> {
-  await (token ? api.put('/me/push-tokens', token) : api.delete('/me/push-tokens'));
+  // On foreground this runs before a changed permission renders, and must not race the opposite request.
+  const { status } = await notifications.getPermission();
+  if (token && status === 'granted') await api.put('/me/push-tokens', token);
+  if (!token && status === 'denied') await api.delete('/me/push-tokens');
   return null;
 }
 
@@ -47,7 +52,8 @@ export function usePushRegistration(): PushRegistration {
   const registrationQuery = useQuery({
     ...REPEAT_OPTIONS,
     queryKey: createMemberQueryKey(memberId, 'push-registration', token?.token ?? ''),
-    queryFn: api && (token || status === 'denied') ? () => writeRegistration(api, token) : skipToken,
+    queryFn:
+      api && (token || status === 'denied') ? () => writeRegistration(api, notifications, token) : skipToken,
   });
 
   const currentStep = token ? registrationQuery : tokenQuery;
