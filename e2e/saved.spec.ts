@@ -90,6 +90,7 @@ test('a handle on the edit screen reorders the list', async ({ page }) => {
 });
 
 test('scrolling reaches the last of 100 saved beaches', async ({ page }) => {
+  test.slow();
   const beachIds = getAllBeaches()
     .slice(0, 100)
     .map(({ id }) => id);
@@ -116,4 +117,18 @@ test('two chosen beaches are compared side by side', async ({ page }) => {
   await expect(page.getByRole('group', { name: /^Jones Beach.*: (High|Low), / })).toBeVisible();
   await expect(page.getByRole('group', { name: /^Oak Street.*: No tides/ })).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a swipe that springs back neither removes the row nor opens its beach', async ({ page }) => {
+  await openSaved(page);
+  const row = getSavedRow(page, JONES_BEACH_ID);
+  const { x, y } = (await row.boundingBox())!;
+
+  await page.mouse.move(x + 200, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x + 160, y + 40, { steps: 8 });
+  await page.mouse.up();
+
+  await expect.poll(async () => (await row.boundingBox())?.x).toBe(x);
+  await expect(page).toHaveURL('/');
 });

@@ -1,6 +1,7 @@
 import { getAllBeaches } from '../../src/catalog/beaches';
 import { JONES_BEACH_ID, OAK_STREET_BEACH_ID, WAIKIKI_BEACH_ID } from '../support/beaches';
 import { expect, setAirplaneMode, test } from '../support/fixtures';
+import { failWaveProviders } from '../support/planning';
 import { LONG_BEACH_ID, setFitRanges, storeSavedBeaches } from '../support/savedBeaches';
 import { captureScreen } from '../support/screenshots';
 
@@ -18,11 +19,11 @@ test('choosing, then three and four beaches', async ({ page, server }) => {
   await captureScreen(page, 'compare-choose');
 
   await page.getByRole('button', { name: 'Compare 3 beaches' }).click();
-  await expect(page.getByText('until 1 PM')).toBeVisible();
+  await expect(page.getByText('until 1 PM', { exact: true })).toBeVisible();
   await captureScreen(page, 'compare');
 
   await page.goto(`/compare?beachIds=${BEACH_IDS.join(',')}`);
-  await expect(page.getByText(/HST/).first()).toBeVisible();
+  await expect(page.getByRole('group', { name: /HST/ }).first()).toBeVisible();
   await captureScreen(page, 'compare-four');
 });
 
@@ -41,9 +42,7 @@ test('loading', async ({ page }) => {
 });
 
 test('partly failed', async ({ page, server }) => {
-  for (const name of ['open-meteo-marine', 'nws-gridpoints']) {
-    await server.api.put(`/dev/providers/faults/${name}`, { data: { mode: '500' } });
-  }
+  await failWaveProviders(server);
   await page.goto(TWO_BEACH_URL);
   await expect(page.getByText('Couldn’t load some values.')).toBeVisible();
   await captureScreen(page, 'compare-partly-failed');
@@ -58,7 +57,7 @@ test('failed', async ({ page }) => {
 
 test('offline with stale values', async ({ page, setTime }) => {
   await page.goto(TWO_BEACH_URL);
-  await expect(page.getByText(/Predicted/).first()).toBeVisible();
+  await expect(page.getByText(/^Predicted/).first()).toBeVisible();
   await setAirplaneMode(page, true);
   await setTime('2027-07-18T21:00:00Z');
   await expect(page.getByText(/stale/).first()).toBeVisible();

@@ -2,6 +2,7 @@ import { getAllBeaches } from '../../src/catalog/beaches';
 import { JONES_BEACH_ID, OAK_STREET_BEACH_ID, WAIKIKI_BEACH_ID } from '../support/beaches';
 import type { DevServer } from '../support/devServer';
 import { expect, setAirplaneMode, test } from '../support/fixtures';
+import { failWaveProviders } from '../support/planning';
 import { getSavedRow, LONG_BEACH_ID, setFitRanges, storeSavedBeaches } from '../support/savedBeaches';
 import { captureScreen } from '../support/screenshots';
 
@@ -50,9 +51,7 @@ test('no window', async ({ page, server }) => {
 });
 
 test('partly failed', async ({ page, server }) => {
-  for (const name of ['open-meteo-marine', 'nws-gridpoints', 'nws-alerts']) {
-    await server.api.put(`/dev/providers/faults/${name}`, { data: { mode: '500' } });
-  }
+  await failWaveProviders(server);
   await storeSavedBeaches(page, [WAIKIKI_BEACH_ID, LONG_BEACH_ID]);
   await page.goto('/');
   await expect(page.getByText('Couldn’t load some values.')).toHaveCount(2);
@@ -90,10 +89,8 @@ test('offline without stored values', async ({ page }) => {
 });
 
 test('the longest name, and a beach that the catalog lacks', async ({ page }) => {
-  const longest = getAllBeaches().reduce((first, second) =>
-    second.name.length > first.name.length ? second : first,
-  );
-  await storeSavedBeaches(page, [longest.id, 'zz000000']);
+  const [longest] = [...getAllBeaches()].sort((first, second) => second.name.length - first.name.length);
+  await storeSavedBeaches(page, [longest!.id, 'zz000000']);
   await page.goto('/');
   await expect(page.getByText(/^Waves: /)).toBeVisible();
   await captureScreen(page, 'saved-long-name');

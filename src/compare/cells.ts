@@ -32,7 +32,7 @@ export type Cell = {
   warnings: WindowWarning[];
 };
 
-export type CellContext = { units: Units; now: number };
+export type CellContext = { units: Units; now: number; isFetching: boolean };
 
 function createCell(headline: Cell['headline'], parts: Partial<Cell> = {}): Cell {
   return { headline, details: [], origins: [], warnings: [], ...parts };
@@ -70,7 +70,7 @@ export function createWaterCell({ summary }: Outlook, { units }: CellContext): C
 
 export function createWaveCell({ summary }: Outlook, { units }: CellContext): Cell {
   const periodS = getReadingValue(summary.readings, 'wave_period');
-  const details = periodS === null ? [] : [`Every ${Math.round(periodS)}\u00A0s`];
+  const details = periodS === null ? [] : [`${Math.round(periodS)} s period`];
   return createReadingCell(findReading(summary.readings, 'wave_height'), measureHeight, units, details);
 }
 
@@ -111,7 +111,7 @@ export function createTideCell({ beach, summary: { tides } }: Outlook, { units, 
 
 export function createWindowCell(
   { beach: { timeZone }, summary, hours }: Outlook,
-  { now }: CellContext,
+  { now, isFetching }: CellContext,
 ): Cell {
   const window = findNextWindow(hours);
   const origins = listOldestPerSource(listOrigins([summary.series.waveHeight, summary.series.windSpeed]));
@@ -133,7 +133,7 @@ export function createWindowCell(
     {
       details: isAfterDark(window) ? [hourRange, 'After dark'] : [hourRange],
       origins,
-      warnings: listWindowWarnings(window, summary.notices, now),
+      warnings: listWindowWarnings(window, summary.notices, now, isFetching),
     },
   );
 }

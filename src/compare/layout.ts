@@ -3,7 +3,7 @@ import { spacing } from '@/ui/theme';
 /** `stacked` lists the beaches inside each card, for text too large for columns. */
 export type TableLayout = 'wide' | 'narrow' | 'stacked';
 
-export const COLUMN_GAP = spacing.xs;
+export const COLUMN_GAP = 6;
 export const CARD_PADDING = spacing.md;
 
 /** The longest run of text that a column must hold on one line, in the caption style. */

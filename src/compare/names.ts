@@ -1,15 +1,18 @@
-import type { Beach } from '@/catalog/beaches';
+import { type Beach, formatBeachLocation } from '@/catalog/beaches';
 
-const MAX_FULL_NAME_LENGTH = 30;
+const MAX_HEADER_WORD_COUNT = 4;
 
-/** A long name such as "Split Rock Lighthouse State Park / Gold Rock Point Beach" ends with its distinctive part. */
-export function shortenName({ name }: Pick<Beach, 'name'>): string {
-  return name.length > MAX_FULL_NAME_LENGTH ? name.replace(/^.* [-–/] /, '') : name;
+/**
+ * A name as separate words, so that a word wider than its column shrinks instead of breaking. A long
+ * name keeps its first word and its last two, which are what sets it apart from its neighbors.
+ */
+export function listHeaderWords(name: string): string[] {
+  const words = name.split(' ');
+  return words.length <= MAX_HEADER_WORD_COUNT ? words : [`${words[0]}…`, ...words.slice(-2)];
 }
 
-/** The short name, with the town if another of `beaches` has the same one. */
+/** The name, with the town if another of `beaches` has the same one. */
 export function formatDistinctName(beach: Beach, beaches: readonly Beach[]): string {
-  const name = shortenName(beach);
-  const isShared = beaches.some((other) => other !== beach && shortenName(other) === name);
-  return isShared ? `${name} (${beach.town}, ${beach.state})` : name;
+  const isShared = beaches.some((other) => other !== beach && other.name === beach.name);
+  return isShared ? `${beach.name} (${formatBeachLocation(beach)})` : beach.name;
 }

@@ -13,7 +13,7 @@ export function groupNotes<Item>(
   const itemsByKey = new Map(entries.flatMap(({ items }) => items).map((item) => [getKey(item), item]));
   return [...itemsByKey].map(([key, item]) => {
     const owners = entries.filter(({ items }) => items.some((each) => getKey(each) === key));
-    const names = owners.map(({ name }) => name).join(', ');
+    const names = owners.map(({ name }) => name).join('; ');
     return { key, item, subject: owners.length === entries.length ? undefined : names };
   });
 }

@@ -14,7 +14,7 @@ export function getSavedBeachName(beachId: string): string {
 export function removeWithUndo(beachId: string): void {
   const restoreBeach = removeSavedBeach(beachId);
   playImpactHaptic();
-  showToast(`Removed ${getSavedBeachName(beachId)}`, { label: 'Undo', onPress: restoreBeach });
+  showToast(`Removed ${getSavedBeachName(beachId)}.`, { label: 'Undo', onPress: restoreBeach });
 }
 
 function moveByOffset(beachId: string, offset: -1 | 1): void {

@@ -2,7 +2,7 @@ import { countKnownHours } from '@/compare/outlook';
 import { getActiveNotices } from '@/notices/activeNotices';
 import { formatNoticeLabel, getNoticeTone } from '@/notices/presentation';
 import type { NoticeSet } from '@/notices/types';
-import { getWindowWarnings, type WindowWarning } from '@/notices/windowWarnings';
+import type { WindowWarning } from '@/notices/windowWarnings';
 import { getUpcomingRange, type RatedHour } from '@/planner/timeline';
 import { listWindowWarnings } from '@/planner/warnings';
 import { type FitWindow, isAfterDark } from '@/planner/windows';
@@ -21,14 +21,15 @@ export function describeMissingWindow(hours: readonly RatedHour[]): string {
   return hourCount === 0 ? 'Next window not known' : `No window in the next ${hourCount} h`;
 }
 
-/** The warnings of `window`, preceded by a current risk that they do not already name. */
+/** The warnings of `window`, or without one of the current hour. A current risk is always among them. */
 export function listRowWarnings(
   window: FitWindow | undefined,
   notices: NoticeSet,
   now: number,
+  isCheckingNotices: boolean,
 ): WindowWarning[] {
-  const { uncheckedWarning } = getWindowWarnings(notices, getUpcomingRange(now, 1), now);
-  const warnings = window ? listWindowWarnings(window, notices, now) : [uncheckedWarning ?? []].flat();
+  const range = window ?? { ...getUpcomingRange(now, 1), hours: [] };
+  const warnings = listWindowWarnings(range, notices, now, isCheckingNotices);
   const { currentRisk } = getActiveNotices(notices, now);
   if (!currentRisk || currentRisk.severity === 'low') return warnings;
   const label = formatNoticeLabel(currentRisk);

@@ -61,7 +61,7 @@ describe('the comparison', () => {
 
     expect(screen.getAllByLabelText(/^Jones Beach: /).map(({ props }) => props['aria-label'])).toEqual([
       'Jones Beach: 72°F',
-      'Jones Beach: 2.3 ft, Every 8\u00A0s',
+      'Jones Beach: 2.3 ft, 8 s period',
       'Jones Beach: 8 mph, Gusts 13, Onshore',
       expect.stringMatching(/^Jones Beach: High, 1 PM.*, 4.3 ft$/),
       expect.stringMatching(/^Jones Beach: Now, until 1 PM/),

@@ -32,6 +32,15 @@ test('reopening paints Saved before any request completes', async () => {
   expect(getRow(JONES_BEACH_ID).getByText('Water: Modeled · Open-Meteo · 4 h ago')).toBeOnTheScreen();
 });
 
+test('while the first request runs, old notices count as being checked and not as failed', async () => {
+  await storeSummary();
+  mockServer.onAny().reply(() => new Promise(() => {}));
+
+  await reopenApp(1);
+
+  expect(getRow(JONES_BEACH_ID).getByText('Checking official notices…')).toBeOnTheScreen();
+});
+
 test('a pending beach fills in', async () => {
   serveSummaries(jest.fn().mockReturnValueOnce(null).mockReturnValue(createSummary()));
   await renderWithSaved([JONES_BEACH_ID]);

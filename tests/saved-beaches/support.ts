@@ -1,5 +1,3 @@
-import './gestureSetup';
-
 import { act, screen, within } from 'expo-router/testing-library';
 
 import { saveBeach } from '@/preferences/actions';

@@ -40,14 +40,15 @@ export function CellSkeleton({ detailCount }: { detailCount: number }): ReactNod
 
 export function CellView({ cell, isNarrow }: { cell: Cell; isNarrow: boolean }): ReactNode {
   const warningTone = (cell.warnings.find(({ tone }) => tone === 'severe') ?? cell.warnings[0])?.tone;
+  const detailColor = cell.headline.type === 'absent' ? 'textSecondary' : 'text';
   return (
     <View>
-      <View style={styles.headline}>
+      <View style={[styles.headline, isNarrow ? styles.narrowHeadline : styles.wideHeadline]}>
         <Headline headline={cell.headline} isNarrow={isNarrow} />
         {warningTone && <Icon symbol={icons.warning} size={16} color={warningTone} />}
       </View>
       {cell.details.map((detail) => (
-        <Text key={detail} variant={isNarrow ? 'caption' : 'body'}>
+        <Text key={detail} variant={isNarrow ? 'caption' : 'body'} color={detailColor}>
           {detail.replace(/ (?=[AP]M)/g, '\u00A0')}
         </Text>
       ))}
@@ -57,5 +58,13 @@ export function CellView({ cell, isNarrow }: { cell: Cell; isNarrow: boolean }):
 
 const styles = StyleSheet.create({
   skeletons: { gap: spacing.sm, paddingVertical: spacing.xs },
-  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 2 },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 2,
+  },
+  narrowHeadline: { minHeight: 24 },
+  wideHeadline: { minHeight: 30 },
 });

@@ -4,19 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Beach, formatBeachLocation } from '@/catalog/beaches';
 import { CARD_PADDING, COLUMN_GAP } from '@/compare/layout';
-import { shortenName } from '@/compare/names';
+import { listHeaderWords } from '@/compare/names';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
-
-const MAX_WORD_COUNT = 3;
-
-/** A name as separate words, so that a word wider than its column shrinks instead of breaking. */
-function splitName(name: string): string[] {
-  const words = name.split(' ');
-  if (words.length <= MAX_WORD_COUNT) return words;
-  return `${words.slice(0, MAX_WORD_COUNT).join(' ')}…`.split(' ');
-}
 
 /** The beaches' names above their columns. Each opens its beach. */
 export function ColumnHeaders({ beaches, isNarrow }: { beaches: Beach[]; isNarrow: boolean }): ReactNode {
@@ -30,7 +21,7 @@ export function ColumnHeaders({ beaches, isNarrow }: { beaches: Beach[]; isNarro
           onPress={() => router.push(`/beaches/${beach.id}`)}
         >
           <View style={styles.words}>
-            {splitName(shortenName(beach)).map((word, index) => (
+            {listHeaderWords(beach.name).map((word, index) => (
               <Text
                 key={index}
                 variant={isNarrow ? 'captionStrong' : 'label'}

@@ -65,6 +65,7 @@ export function Comparison({ beaches }: { beaches: Beach[] }): ReactNode {
     const { summary, isLoading } = states[index] ?? {};
     return { beach, isLoading, outlook: summary && createOutlook(beach, summary, limits, now) };
   });
+  const context = { units, now, isFetching: states.some(({ isFetching }) => isFetching) };
   const hasFailedPart = states.some(
     ({ summary, isLoading }) => !isLoading && (!summary || hasUnansweredSource(summary)),
   );
@@ -93,7 +94,7 @@ export function Comparison({ beaches }: { beaches: Beach[] }): ReactNode {
             key={row.title}
             layout={layout}
             columns={columns.map(({ beach, isLoading, outlook }) => {
-              if (outlook) return { beach, cell: createCell(outlook, { units, now }) };
+              if (outlook) return { beach, cell: createCell(outlook, context) };
               return { beach, cell: isLoading ? null : UNKNOWN_CELL };
             })}
             {...row}

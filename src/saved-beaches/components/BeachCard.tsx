@@ -26,6 +26,9 @@ import { RowValue } from './RowValue';
 /** A press this long starts a drag, and no longer opens the beach. */
 export const LONG_PRESS_DELAY_MS = 300;
 
+/** A longer name takes the card's full width, above the values. */
+const MAX_INLINE_NAME_LENGTH = 32;
+
 function LoadingLines(): ReactNode {
   return (
     <>
@@ -38,7 +41,7 @@ function LoadingLines(): ReactNode {
   );
 }
 
-export function BeachCard({ beach }: { beach: Beach }): ReactNode {
+export function BeachCard({ beach, isDisabled }: { beach: Beach; isDisabled: boolean }): ReactNode {
   const units = useUnits();
   const isOffline = useIsOffline();
   const query = useSummary(beach.id);
@@ -51,13 +54,14 @@ export function BeachCard({ beach }: { beach: Beach }): ReactNode {
     <Card testID={`saved-beach-${beach.id}`} style={styles.card}>
       <Touchable
         style={styles.content}
+        disabled={isDisabled}
         delayLongPress={LONG_PRESS_DELAY_MS}
         onLongPress={playImpactHaptic}
         onPress={() => router.push(`/beaches/${beach.id}`)}
         {...createRowActionProps(beach.id)}
       >
         <Row style={styles.header}>
-          <View style={styles.names}>
+          <View style={[styles.names, beach.name.length > MAX_INLINE_NAME_LENGTH && styles.longNames]}>
             <Text variant="heading">{beach.name}</Text>
             <Text color="textSecondary">{formatBeachLocation(beach)}</Text>
           </View>
@@ -74,7 +78,7 @@ export function BeachCard({ beach }: { beach: Beach }): ReactNode {
             />
           </Row>
         </Row>
-        {summary && <RowOutlook beach={beach} summary={summary} />}
+        {summary && <RowOutlook beach={beach} summary={summary} isFetching={query.isFetching} />}
         {(waterTemp?.observedAt ?? waveHeight?.observedAt) && (
           <View>
             <SourceProvenance of={waterTemp} subject="Water" layout="line" />
@@ -101,6 +105,7 @@ const styles = StyleSheet.create({
   header: { alignItems: 'flex-start' },
   // The values move to a line of their own when they would leave the name less than this share.
   names: { flexGrow: 1, flexBasis: '40%', gap: 2, paddingTop: 2 },
+  longNames: { flexBasis: '100%' },
   values: { columnGap: spacing.lg, maxWidth: '100%' },
   sourceSkeletons: { height: 36, justifyContent: 'space-around' },
   failure: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },

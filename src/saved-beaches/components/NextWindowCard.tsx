@@ -49,7 +49,12 @@ function joinWords(text: string): string {
   return text.replaceAll(' ', '\u00A0');
 }
 
-function WindowCard({ beach, summary, window }: BeachWindow): ReactNode {
+function WindowCard({
+  beach,
+  summary,
+  window,
+  isFetching,
+}: BeachWindow & { isFetching: boolean }): ReactNode {
   const now = useNow();
   const { wave, wind } = formatWindowPeaks(window, useUnits());
   return (
@@ -59,7 +64,12 @@ function WindowCard({ beach, summary, window }: BeachWindow): ReactNode {
       href={`/beaches/${beach.id}/plan`}
     >
       <View style={styles.warnings}>
-        <WindowWarnings window={window} notices={summary.notices} appearance="badge" />
+        <WindowWarnings
+          window={window}
+          notices={summary.notices}
+          isCheckingNotices={isFetching}
+          appearance="badge"
+        />
       </View>
     </SeaCard>
   );
@@ -93,7 +103,9 @@ export function NextWindowCard({ beaches, states }: NextWindowCardProps): ReactN
   });
   const earliestWindow = findEarliestDaylightWindow(outlooks);
 
-  if (earliestWindow) return <WindowCard {...earliestWindow} />;
+  if (earliestWindow) {
+    return <WindowCard {...earliestWindow} isFetching={states.some(({ isFetching }) => isFetching)} />;
+  }
   if (states.some(({ summary, isLoading }) => isLoading && !summary)) {
     return <SeaCard headline="Checking…" detail="Comparing the forecast with your limits." />;
   }

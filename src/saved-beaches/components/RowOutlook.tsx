@@ -21,8 +21,10 @@ import { spacing } from '@/ui/theme';
 
 const STRIP_HOUR_COUNT = 24;
 
+type RowOutlookProps = { beach: Beach; summary: BeachSummary; isFetching: boolean };
+
 /** The next 24 hours as a strip, the next window, and the official notices. */
-export function RowOutlook({ beach, summary }: { beach: Beach; summary: BeachSummary }): ReactNode {
+export function RowOutlook({ beach, summary, isFetching }: RowOutlookProps): ReactNode {
   const now = useNow();
   const hours = useRatedHours(summary.hours, beach, OUTLOOK_HOUR_COUNT);
   const window = findNextWindow(hours);
@@ -47,7 +49,7 @@ export function RowOutlook({ beach, summary }: { beach: Beach; summary: BeachSum
             />
           )}
         </Row>
-        {listRowWarnings(window, summary.notices, now).map((warning) => (
+        {listRowWarnings(window, summary.notices, now, isFetching).map((warning) => (
           <WarningLine key={warning.label} {...warning} />
         ))}
       </View>

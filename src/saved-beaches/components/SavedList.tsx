@@ -28,7 +28,9 @@ function renderRow({ item: beachId }: { item: string }): ReactNode {
   const beach = findBeach(beachId);
   return (
     <SwipeToRemove onRemove={() => removeWithUndo(beachId)}>
-      {beach ? <BeachCard beach={beach} /> : <UnlistedBeachCard beachId={beachId} />}
+      {(isSliding) =>
+        beach ? <BeachCard beach={beach} isDisabled={isSliding} /> : <UnlistedBeachCard beachId={beachId} />
+      }
     </SwipeToRemove>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -23,22 +23,22 @@ function RemoveBackdrop(): ReactNode {
   );
 }
 
-export function SwipeToRemove({
-  onRemove,
-  children,
-}: {
-  onRemove: () => void;
-  children: ReactNode;
-}): ReactNode {
+type SwipeToRemoveProps = { onRemove: () => void; children: (isSliding: boolean) => ReactNode };
+
+/** Calls `onRemove` after a swipe to the left. */
+export function SwipeToRemove({ onRemove, children }: SwipeToRemoveProps): ReactNode {
+  const [isSliding, setIsSliding] = useState(false);
   return (
     <Swipeable
       containerStyle={styles.container}
       rightThreshold={REMOVE_THRESHOLD}
       overshootRight={false}
       renderRightActions={() => <RemoveBackdrop />}
+      onSwipeableOpenStartDrag={() => setIsSliding(true)}
+      onSwipeableClose={() => setIsSliding(false)}
       onSwipeableOpen={onRemove}
     >
-      {children}
+      {children(isSliding)}
     </Swipeable>
   );
 }

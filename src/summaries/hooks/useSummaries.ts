@@ -16,14 +16,22 @@ export type SummaryState = {
   summary: BeachSummary | null;
   /** More is on its way: the first request is running, or the server reported the beach as pending. */
   isLoading: boolean;
+  /** A request is running, possibly behind values that are already shown. */
+  isFetching: boolean;
   /** The latest request failed. `summary` still holds any earlier values. */
   isError: boolean;
 };
 
-function getSummaryState({ data, isPending, isError }: UseQueryResult<SummaryResult>): SummaryState {
+function getSummaryState({
+  data,
+  isPending,
+  isFetching,
+  isError,
+}: UseQueryResult<SummaryResult>): SummaryState {
   return {
     summary: data?.summary ?? null,
     isLoading: isPending || (data?.status === 'pending' && !isError),
+    isFetching,
     isError,
   };
 }
@@ -33,11 +41,9 @@ function getSummaryStates(queries: UseQueryResult<SummaryResult>[]): SummaryStat
 }
 
 /** The result also serves as the `query` of InlineFailure. */
-export function useSummary(
-  beachId: string,
-): SummaryState & Pick<UseQueryResult<SummaryResult>, 'isFetching' | 'refetch'> {
+export function useSummary(beachId: string): SummaryState & Pick<UseQueryResult<SummaryResult>, 'refetch'> {
   const query = useQuery(createSummaryQuery(useApi(), beachId));
-  return { ...getSummaryState(query), isFetching: query.isFetching, refetch: query.refetch };
+  return { ...getSummaryState(query), refetch: query.refetch };
 }
 
 /** One state per id, in order. A state keeps its identity until it changes. */
