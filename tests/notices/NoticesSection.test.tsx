@@ -2,9 +2,9 @@ import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import type { BeachNotices } from '@/notices/types';
 
+import { createAlert, createNotices, createRisk, createUv, FAILED_CHECK, OK_CHECK } from './replies';
 import { mockServer, renderApp } from '../support/renderApp';
 import { JONES_BEACH_ID, OAK_STREET_BEACH_ID } from '../support/replies';
-import { createAlert, createNotices, createRisk, createUv, FAILED_CHECK, OK_CHECK } from './replies';
 
 const NOTICES_PATH = /\/notices$/;
 

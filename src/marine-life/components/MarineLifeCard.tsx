@@ -3,6 +3,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Beach } from '@/catalog/beaches';
+import { useMarineLife } from '@/marine-life/hooks/useMarineLife';
+import {
+  formatPastYearsTitle,
+  formatPhotoCredit,
+  formatReportCount,
+  formatReportPeriod,
+  getDisplayName,
+  type MarineLife,
+} from '@/marine-life/sightings';
 import { InlineFailure } from '@/readings/LoadFailure';
 import { useNow } from '@/time/clock';
 import { Card, CardHeader } from '@/ui/Card';
@@ -12,22 +21,13 @@ import { Text } from '@/ui/Text';
 import { TextButton } from '@/ui/TextButton';
 import { spacing } from '@/ui/theme';
 
-import { useMarineLife } from '../hooks/useMarineLife';
-import {
-  formatPastYearsTitle,
-  formatPhotoCredit,
-  formatReportCount,
-  formatReportPeriod,
-  getDisplayName,
-  type MarineLife,
-} from '../sightings';
 import { MarineLifeSource } from './MarineLifeSource';
 import { SpeciesPicture } from './SpeciesPicture';
 
 const MARINE_LIFE_ICON: IconSymbol = { ios: 'fish', android: 'scuba_diving' };
 const PREVIEW_COUNT = 3;
-const PICTURE_SIZE = 64;
-const LOADED_CONTENT_HEIGHT = 290;
+const PICTURE_SIZE = 74;
+const LOADED_CONTENT_HEIGHT = 324;
 
 export function MarineLifeCard({ beach }: { beach: Beach }): ReactNode {
   const query = useMarineLife(beach.id);
@@ -70,10 +70,8 @@ function MarineLifePreview({
         <View key={sighting.taxonId} accessible style={styles.sighting}>
           <SpeciesPicture sighting={sighting} size={PICTURE_SIZE} />
           <View style={styles.text}>
-            <Text variant="label">
-              {getDisplayName(sighting)}
-              <Text color="textSecondary"> · {formatReportCount(sighting.count).replace(' ', '\u00A0')}</Text>
-            </Text>
+            <Text variant="label">{getDisplayName(sighting)}</Text>
+            <Text variant="caption">{formatReportCount(sighting.count)}</Text>
             <Text variant="caption" color="textSecondary">
               {formatPhotoCredit(sighting) ?? 'No openly licensed photo'}
             </Text>
@@ -86,6 +84,6 @@ function MarineLifePreview({
 }
 
 const styles = StyleSheet.create({
-  sighting: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
+  sighting: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.xs },
+  text: { flex: 1 },
 });

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import type { Beach } from '@/catalog/beaches';
+import { useMarineLife } from '@/marine-life/hooks/useMarineLife';
 import { ScreenHeader } from '@/navigation/HeaderTitle';
 import { ScreenFailure } from '@/readings/LoadFailure';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
 
-import { useMarineLife } from '../hooks/useMarineLife';
 import { SightingList } from './SightingList';
 import { SightingRowSkeleton } from './SightingRow';
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { MarineLife } from '@/marine-life/sightings';
 import { useUnits } from '@/preferences/store';
 import { useNow } from '@/time/clock';
 import { formatAge } from '@/time/durations';
@@ -8,8 +9,6 @@ import { Badge } from '@/ui/Badge';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { formatMeasurement, measureDistance } from '@/units/measurements';
-
-import type { MarineLife } from '../sightings';
 
 /** Unlike a reading, a month's reports do not turn stale within hours, so this is not a `Provenance`. */
 export function MarineLifeSource({ marineLife }: { marineLife: MarineLife }): ReactNode {

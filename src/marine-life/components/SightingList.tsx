@@ -4,6 +4,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import {
+  formatPastYearsTitle,
+  formatReportPeriod,
+  type MarineLife,
+  type MarineSighting,
+} from '@/marine-life/sightings';
 import { InlineFailure } from '@/readings/LoadFailure';
 import { OfflineBanner } from '@/readings/OfflineBanner';
 import { useNow } from '@/time/clock';
@@ -15,7 +21,6 @@ import { Text } from '@/ui/Text';
 import { TextButton } from '@/ui/TextButton';
 import { spacing } from '@/ui/theme';
 
-import { formatPastYearsTitle, formatReportPeriod, type MarineLife, type MarineSighting } from '../sightings';
 import { MarineLifeSource } from './MarineLifeSource';
 import { SightingRow } from './SightingRow';
 

@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import {
+  formatPhotoCredit,
+  formatReportCount,
+  getDisplayName,
+  type MarineSighting,
+} from '@/marine-life/sightings';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
@@ -10,7 +16,6 @@ import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-import { formatPhotoCredit, formatReportCount, getDisplayName, type MarineSighting } from '../sightings';
 import { SpeciesPicture } from './SpeciesPicture';
 
 const PICTURE_SIZE = 88;

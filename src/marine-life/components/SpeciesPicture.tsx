@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import type { MarineSighting } from '@/marine-life/sightings';
+import silhouettes from '@/marine-life/silhouettes.json';
 import { radius, useColors } from '@/ui/theme';
-
-import type { MarineSighting } from '../sightings';
-import silhouettes from '../silhouettes.json';
 
 const FADE_DURATION_MS = 200;
 

@@ -3,8 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { createBeachQuery } from '@/api/beachQuery';
 import { useApi } from '@/api/client';
-
-import type { MarineLife } from '../sightings';
+import type { MarineLife } from '@/marine-life/sightings';
 
 export function useMarineLife(beachId: string): UseQueryResult<MarineLife> {
   return useQuery({

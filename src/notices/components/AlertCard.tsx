@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { condenseBulletin, formatAlertSource, getNoticeTone, unwrapBulletin } from '@/notices/presentation';
+import type { AlertNotice } from '@/notices/types';
 import { useNow } from '@/time/clock';
 import { TONES } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
@@ -8,8 +10,6 @@ import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-import { condenseBulletin, formatAlertSource, getNoticeTone, unwrapBulletin } from '../presentation';
-import type { AlertNotice } from '../types';
 import { AlertHeader } from './AlertHeader';
 
 const PREVIEW_LINE_COUNT = 2;

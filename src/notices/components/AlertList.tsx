@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { getNoticeTone } from '@/notices/presentation';
+import type { AlertNotice } from '@/notices/types';
 import { TONES } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-import { getNoticeTone } from '../presentation';
-import type { AlertNotice } from '../types';
 import { AlertCard } from './AlertCard';
 import { AlertHeader } from './AlertHeader';
 

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { DisplayState } from '@/notices/hooks/useDisplayStates';
+import { COVERAGE_NOTE } from '@/notices/presentation';
 import { useNow } from '@/time/clock';
 import { formatAge } from '@/time/durations';
 import { Banner } from '@/ui/Banner';
@@ -10,8 +12,6 @@ import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
-import type { DisplayState } from '../hooks/useDisplayStates';
-import { COVERAGE_NOTE } from '../presentation';
 import { type RetryableQuery, RetryButton } from './RetryButton';
 
 type AlertStatusProps = {

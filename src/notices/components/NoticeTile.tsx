@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import type { DisplayState } from '@/notices/hooks/useDisplayStates';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
@@ -9,17 +10,11 @@ import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-import type { DisplayState } from '../hooks/useDisplayStates';
 import { type RetryableQuery, RetryButton } from './RetryButton';
-
-/** Two tiles share a row on a 320 pt screen, and stack once the text is enlarged. */
-const MIN_TILE_WIDTH = 130;
 
 type NoticeTileProps = { title: string; children: ReactNode; onPress?: () => void };
 
 export function NoticeTile({ title, children, onPress }: NoticeTileProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const layout = { flexGrow: 1, flexBasis: MIN_TILE_WIDTH * fontScale };
   const card = (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -31,9 +26,9 @@ export function NoticeTile({ title, children, onPress }: NoticeTileProps): React
       {children}
     </Card>
   );
-  if (!onPress) return <View style={layout}>{card}</View>;
+  if (!onPress) return <View style={styles.tile}>{card}</View>;
   return (
-    <Touchable style={layout} onPress={onPress}>
+    <Touchable style={styles.tile} onPress={onPress}>
       {card}
     </Touchable>
   );
@@ -47,9 +42,9 @@ export function EmptyTile({ title, state, noneCaption, query }: EmptyTileProps):
     return (
       <NoticeTile title={title}>
         <View style={styles.skeletons}>
-          <Skeleton height={20} width="55%" />
-          <Skeleton height={14} width="45%" />
-          <Skeleton height={14} width="80%" />
+          <Skeleton height={20} width={80} />
+          <Skeleton height={14} width={56} />
+          <Skeleton height={14} width={100} />
         </View>
       </NoticeTile>
     );
@@ -72,8 +67,10 @@ export function EmptyTile({ title, state, noneCaption, query }: EmptyTileProps):
 }
 
 const styles = StyleSheet.create({
+  // Two tiles share a row while their text fits unwrapped, and stack otherwise.
+  tile: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
   card: { flexGrow: 1, gap: 2, paddingVertical: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  title: { flexShrink: 1 },
   skeletons: { gap: 5, paddingVertical: 2 },
 });

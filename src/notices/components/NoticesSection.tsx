@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Beach } from '@/catalog/beaches';
+import { getActiveNotices } from '@/notices/activeNotices';
+import { useDisplayStates } from '@/notices/hooks/useDisplayStates';
+import { useNotices } from '@/notices/hooks/useNotices';
 import { useNow } from '@/time/clock';
 import { spacing } from '@/ui/theme';
 
-import { getActiveNotices } from '../activeNotices';
-import { useDisplayStates } from '../hooks/useDisplayStates';
-import { useNotices } from '../hooks/useNotices';
 import { AlertList } from './AlertList';
 import { AlertStatus } from './AlertStatus';
 import { RiskTile } from './RiskTile';

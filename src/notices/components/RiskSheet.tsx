@@ -3,6 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Beach } from '@/catalog/beaches';
 import { Sheet } from '@/navigation/Sheet';
+import { getActiveNotices } from '@/notices/activeNotices';
+import { useDisplayStates } from '@/notices/hooks/useDisplayStates';
+import { useNotices } from '@/notices/hooks/useNotices';
+import {
+  COVERAGE_NOTE,
+  formatRiskPeriod,
+  getDefaultRiskLabel,
+  RISK_COLORS,
+  unwrapBulletin,
+} from '@/notices/presentation';
+import type { RiskNotice } from '@/notices/types';
 import { useNow } from '@/time/clock';
 import { formatDayAndTime } from '@/time/localTime';
 import { Card } from '@/ui/Card';
@@ -13,17 +24,6 @@ import { Text } from '@/ui/Text';
 import { TextButton } from '@/ui/TextButton';
 import { spacing } from '@/ui/theme';
 
-import { getActiveNotices } from '../activeNotices';
-import { useDisplayStates } from '../hooks/useDisplayStates';
-import { useNotices } from '../hooks/useNotices';
-import {
-  COVERAGE_NOTE,
-  formatRiskPeriod,
-  getDefaultRiskLabel,
-  RISK_COLORS,
-  unwrapBulletin,
-} from '../presentation';
-import type { RiskNotice } from '../types';
 import { RiskTile } from './RiskTile';
 
 /** Every forecast period with its sub-areas, and the agency's definitions of the levels. */

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Beach } from '@/catalog/beaches';
+import type { DisplayState } from '@/notices/hooks/useDisplayStates';
+import { formatRiskPeriod, getDefaultRiskLabel, RISK_COLORS } from '@/notices/presentation';
+import type { RiskNotice } from '@/notices/types';
 import { useNow } from '@/time/clock';
 import { formatDayAndTime } from '@/time/localTime';
 import { Text } from '@/ui/Text';
 
-import type { DisplayState } from '../hooks/useDisplayStates';
-import { formatRiskPeriod, getDefaultRiskLabel, RISK_COLORS } from '../presentation';
-import type { RiskNotice } from '../types';
 import { EmptyTile, NoticeTile } from './NoticeTile';
 import type { RetryableQuery } from './RetryButton';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { isInEffect } from '@/notices/activeNotices';
+import type { DisplayState } from '@/notices/hooks/useDisplayStates';
+import type { UvNotice } from '@/notices/types';
 import { useNow } from '@/time/clock';
 import { formatClockTime } from '@/time/localTime';
 import { Text } from '@/ui/Text';
 
-import { isInEffect } from '../activeNotices';
-import type { DisplayState } from '../hooks/useDisplayStates';
-import type { UvNotice } from '../types';
 import { EmptyTile, NoticeTile } from './NoticeTile';
 import type { RetryableQuery } from './RetryButton';
 

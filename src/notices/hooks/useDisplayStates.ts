@@ -1,10 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { useIsOffline } from '@/api/connection';
+import { type CheckState, getCheckState, type NoticeType } from '@/notices/checks';
+import type { BeachNotices } from '@/notices/types';
 import { useNow } from '@/time/clock';
-
-import { type CheckState, getCheckState, type NoticeType } from '../checks';
-import type { BeachNotices } from '../types';
 
 export type DisplayState = CheckState | 'loading';
 

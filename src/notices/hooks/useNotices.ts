@@ -4,8 +4,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { type BeachQueryOptions, createBeachQuery } from '@/api/beachQuery';
 import { useApi } from '@/api/client';
-
-import type { BeachNotices } from '../types';
+import type { BeachNotices } from '@/notices/types';
 
 const REFRESH_INTERVAL_MS = 2 * millisecondsInMinute;
 /** The server keeps fetching after its deadline, so a check that timed out often succeeds soon after. */
