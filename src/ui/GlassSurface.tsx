@@ -8,5 +8,7 @@ import { FLOATING_SHADOW, useColors } from './theme';
 export function GlassSurface({ style, ...props }: ViewProps): ReactNode {
   const colors = useColors();
   if (isLiquidGlassAvailable()) return <GlassView style={style} {...props} />;
-  return <View style={[{ backgroundColor: colors.card, boxShadow: FLOATING_SHADOW }, style]} {...props} />;
+  // A shadow alone does not show against a dark map, so the surface also has an outline.
+  const boxShadow = `${FLOATING_SHADOW}, 0 0 0 1px ${colors.inset}`;
+  return <View style={[{ backgroundColor: colors.card, boxShadow }, style]} {...props} />;
 }
