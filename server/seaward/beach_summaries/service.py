@@ -25,7 +25,7 @@ TIDE_DAY_COUNT = 3
 
 
 async def get_beach_summaries(client: ProviderClient, beach_ids: Sequence[str]) -> BeachSummaries:
-    client = client.with_timeout(TIMEOUT_SECONDS)
+    client = client.with_timeout(TIMEOUT_SECONDS).for_bulk_request()
     beaches_by_id = {beach_id: load_beaches().get(beach_id) for beach_id in beach_ids}
     if beaches := [beach for beach in beaches_by_id.values() if beach]:
         await prefetch_forecasts(client, beaches)

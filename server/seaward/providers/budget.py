@@ -4,6 +4,7 @@ import hashlib
 import hmac
 from datetime import date
 
+from cachetools import LRUCache
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col, delete
@@ -14,15 +15,25 @@ from seaward.providers.optional_database import OptionalDatabase
 from seaward.providers.request import Provider
 
 TOTAL_SCOPE = "total"
+HEAVY_CLIENTS_SCOPE = "heavy"
 ALL_CLIENTS_SHARE = 0.8
 """The remainder is reserved for background jobs."""
 ONE_CLIENT_SHARE = 0.15
+HEAVY_CLIENT_THRESHOLD = 0.02
+"""The share after which a client's calls also count against HEAVY_CLIENTS_SHARE."""
+HEAVY_CLIENTS_SHARE = 0.4
+MAX_LIMITED_CLIENTS = 10_000
 
 
 class CallBudget:
     def __init__(self, database: OptionalDatabase, hash_key: bytes) -> None:
         self._database = database
         self._hash_key = hash_key
+        self._limited_days: LRUCache[tuple[Provider, str | None], date] = LRUCache(MAX_LIMITED_CLIENTS)
+
+    def is_client_limited(self, provider: Provider, client_address: str | None, day: date) -> bool:
+        """Whether this process has refused a call on `day` because of the client's own usage."""
+        return self._limited_days.get((provider, client_address)) == day
 
     async def spend(self, provider: Provider, cost: int, client_address: str | None, day: date) -> None:
         """Count `cost` calls, or raise `BudgetExceededError`. A background job has no `client_address`.
@@ -30,35 +41,40 @@ class CallBudget:
         Calls made while the database is unavailable are not counted.
         """
         budget = provider.daily_call_budget
-        limits_by_scope: dict[str, float] = {TOTAL_SCOPE: budget}
-        if client_address is not None:
-            limits_by_scope = {
-                self._hash_address(client_address, day): budget * ONE_CLIENT_SHARE,
-                TOTAL_SCOPE: budget * ALL_CLIENTS_SHARE,
-            }
 
-        async def add_calls(connection: AsyncConnection) -> None:
-            rows = [
-                {"day": day, "provider": provider.name, "scope": scope, "call_count": cost}
-                for scope in limits_by_scope
-            ]
+        async def add_calls(connection: AsyncConnection, scope: str, share: float) -> int:
             upsert = (
                 insert(ProviderCallCount)
-                .values(rows)
+                .values(day=day, provider=provider.name, scope=scope, call_count=cost)
                 .on_conflict_do_update(
                     index_elements=["day", "provider", "scope"],
                     set_={"call_count": ProviderCallCount.call_count + cost},
                 )
-                .returning(col(ProviderCallCount.scope), col(ProviderCallCount.call_count))
+                .returning(col(ProviderCallCount.call_count))
             )
-            for scope, call_count in await connection.execute(upsert):
-                if call_count > limits_by_scope[scope]:
-                    # Raising rolls the transaction back, so a refused call is not counted.
-                    raise BudgetExceededError(f"{provider.name}: daily budget of scope {scope} is spent")
+            call_count = (await connection.execute(upsert)).scalar_one()
+            if call_count > budget * share:
+                if scope != TOTAL_SCOPE:
+                    self._limited_days[provider, client_address] = day
+                # Raising rolls the transaction back, so a refused call is not counted.
+                raise BudgetExceededError(f"{provider.name}: daily budget of scope {scope} is spent")
+            return call_count
 
-        await self._database.run_transaction(add_calls)
+        async def add_calls_to_scopes(connection: AsyncConnection) -> None:
+            if client_address is None:
+                await add_calls(connection, TOTAL_SCOPE, 1)
+                return
+            call_count = await add_calls(
+                connection, self._hash_address(client_address, day), ONE_CLIENT_SHARE
+            )
+            if call_count - cost >= budget * HEAVY_CLIENT_THRESHOLD:
+                await add_calls(connection, HEAVY_CLIENTS_SCOPE, HEAVY_CLIENTS_SHARE)
+            await add_calls(connection, TOTAL_SCOPE, ALL_CLIENTS_SHARE)
+
+        await self._database.run_transaction(add_calls_to_scopes)
 
     async def clear(self) -> None:
+        self._limited_days.clear()
         statement = delete(ProviderCallCount)
         await self._database.run_transaction(lambda connection: connection.execute(statement))
 

@@ -1,17 +1,17 @@
 """Sends the calls to one provider within its concurrency, rate and budget limits."""
 
 import asyncio
-from collections.abc import AsyncIterator, Mapping
-from contextlib import asynccontextmanager
+from collections.abc import Mapping
 from datetime import datetime, timedelta
 from http import HTTPStatus
-from weakref import WeakValueDictionary
 
 import httpx
 from aiolimiter import AsyncLimiter
 
 from seaward.providers.budget import CallBudget
-from seaward.providers.errors import ProviderError
+from seaward.providers.call_queue import CallQueue
+from seaward.providers.caller import Caller
+from seaward.providers.errors import BudgetExceededError, ProviderError
 from seaward.providers.request import Provider
 from seaward.services import Clock
 
@@ -29,33 +29,39 @@ class ProviderChannel:
         self._http_client = http_client
         self._budget = budget
         self._clock = clock
-        self._semaphore = asyncio.Semaphore(provider.max_concurrency)
-        self._client_semaphores: WeakValueDictionary[str | None, asyncio.Semaphore] = WeakValueDictionary()
+        self.queue = CallQueue(provider)
         self._rate_limiter = AsyncLimiter(provider.calls_per_period, provider.period_seconds)
         self._throttled_until: datetime | None = None
 
     async def send(
-        self, url: str, headers: Mapping[str, str], cost: int, client_address: str | None
+        self, url: str, headers: Mapping[str, str], cost: int, caller: Caller, has_priority: bool
     ) -> httpx.Response:
-        response = await self._send_once(url, headers, cost, client_address)
+        response = await self._send_once(url, headers, cost, caller, has_priority)
         if response.status_code == HTTPStatus.INTERNAL_SERVER_ERROR and self._provider.retries_server_error:
-            return await self._send_once(url, headers, cost, client_address)
+            return await self._send_once(url, headers, cost, caller, has_priority)
         return response
 
     async def _send_once(
-        self, url: str, headers: Mapping[str, str], cost: int, client_address: str | None
+        self, url: str, headers: Mapping[str, str], cost: int, caller: Caller, has_priority: bool
     ) -> httpx.Response:
         try:
             async with (
                 asyncio.timeout(QUEUE_TIMEOUT_SECONDS + self._provider.timeout_seconds),
-                self._acquire_slot(client_address),
+                self.queue.get_caller_semaphore(caller),
             ):
-                if self._throttled_until and self._clock() < self._throttled_until:
-                    raise ProviderError(f"calls are suspended until {self._throttled_until.isoformat()}")
-                await self._budget.spend(self._provider, cost, client_address, self._clock().date())
-                await self._rate_limiter.acquire(cost)
-                async with asyncio.timeout(self._provider.timeout_seconds):
-                    response = await self._download(url, headers)
+                if self._budget.is_client_limited(
+                    self._provider, caller.client_address, self._clock().date()
+                ):
+                    raise BudgetExceededError("the client's daily share was spent while the call was queued")
+                async with self.queue.acquire_slot(cost, has_priority):
+                    if self._throttled_until and self._clock() < self._throttled_until:
+                        raise ProviderError(f"calls are suspended until {self._throttled_until.isoformat()}")
+                    await self._budget.spend(
+                        self._provider, cost, caller.client_address, self._clock().date()
+                    )
+                    await self._rate_limiter.acquire(cost)
+                    async with asyncio.timeout(self._provider.timeout_seconds):
+                        response = await self._download(url, headers)
         except (httpx.HTTPError, httpx.InvalidURL, TimeoutError) as error:
             raise ProviderError(f"call failed with {type(error).__name__}") from error
         if response.status_code in THROTTLE_STATUSES:
@@ -71,15 +77,6 @@ class ProviderChannel:
                     raise ProviderError(f"reply exceeds {MAX_REPLY_BYTES} bytes")
         response.headers.pop("Content-Encoding", None)  # `content` is already decoded.
         return httpx.Response(response.status_code, headers=response.headers, content=bytes(content))
-
-    @asynccontextmanager
-    async def _acquire_slot(self, client_address: str | None) -> AsyncIterator[None]:
-        """A client holds at most `max_concurrency` queue positions, so its backlog cannot starve others."""
-        client_semaphore = self._client_semaphores.setdefault(
-            client_address, asyncio.Semaphore(self._provider.max_concurrency)
-        )
-        async with client_semaphore, self._semaphore:
-            yield
 
     def _get_throttle_delay(self, response: httpx.Response) -> timedelta:
         retry_after = response.headers.get("Retry-After", "")

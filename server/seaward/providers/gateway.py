@@ -2,10 +2,11 @@
 
 import asyncio
 import logging
-from collections.abc import AsyncIterator, Callable, Sequence
+from collections.abc import AsyncIterator, Awaitable, Callable, Sequence
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import partial
 from http import HTTPStatus
 from typing import Any, TypeVar
 
@@ -15,6 +16,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from seaward.providers.budget import CallBudget
 from seaward.providers.cache import ProviderCache
+from seaward.providers.caller import Caller
 from seaward.providers.channel import ProviderChannel
 from seaward.providers.errors import BudgetExceededError, ProviderError
 from seaward.providers.optional_database import OptionalDatabase
@@ -52,6 +54,7 @@ class ProviderGateway:
         self._failures: LRUCache[str, Failure] = LRUCache(MAX_FAILURE_RECORDS)
         self._loads = TaskRegistry()
         self._refreshes = TaskRegistry()
+        self._low_priority_refreshes = TaskRegistry()
 
     def get_failure(self, request: ProviderRequest[T]) -> Failure | None:
         """The failure of the latest call for `request`, or None if it succeeded."""
@@ -64,34 +67,36 @@ class ProviderGateway:
             self._loads.start(_get_keys(unread), self.cache.load_into_memory(unread, self.clock()))
         return {task for request in requests if (task := self._loads.get(request.cache_key))}
 
-    def can_start_refresh(self, request: ProviderRequest[T]) -> bool:
+    def is_client_limited(self, provider: Provider, caller: Caller) -> bool:
+        return self._budget.is_client_limited(provider, caller.client_address, self.clock().date())
+
+    def can_start_refresh(self, request: ProviderRequest[T], caller: Caller) -> bool:
         failure = self.get_failure(request)
         is_backing_off = failure is not None and self.clock() < failure.retry_at
-        return not is_backing_off and not self._refreshes.get(request.cache_key)
+        return not (
+            is_backing_off
+            or self.is_client_limited(request.provider, caller)
+            or self._find_refresh(request, caller)
+        )
 
-    def start_refresh(
-        self, request: ProviderRequest[T], client_address: str | None
-    ) -> asyncio.Task[None] | None:
-        """Return the running call for `request`, or None during the backoff after a failure."""
-        if self.can_start_refresh(request):
-            coroutine = self._refresh(
-                [request], request.url, 1, lambda response: {0: request.parse(response)}, client_address
-            )
-            self._refreshes.start([request.cache_key], coroutine)
-        return self._refreshes.get(request.cache_key)
+    def start_refresh(self, request: ProviderRequest[T], caller: Caller) -> asyncio.Task[None] | None:
+        """Return the running call for `request`, or None during a backoff or for a limited client."""
+        if self.can_start_refresh(request, caller):
+            self._start_call([request], request.url, 1, lambda response: {0: request.parse(response)}, caller)
+        return self._find_refresh(request, caller)
 
     def start_batch_refresh(
-        self, requests: Sequence[ProviderRequest[T]], batch: ProviderBatch[T], client_address: str | None
+        self, requests: Sequence[ProviderRequest[T]], batch: ProviderBatch[T], caller: Caller
     ) -> None:
         def parse(response: httpx.Response) -> dict[int, T]:
             return {index: value for index, value in enumerate(batch.parse(response)) if value is not None}
 
-        coroutine = self._refresh(requests, batch.url, batch.cost, parse, client_address)
-        self._refreshes.start(_get_keys(requests), coroutine)
+        self._start_call(requests, batch.url, batch.cost, parse, caller)
 
     async def cancel_calls(self) -> None:
         await self._loads.cancel_all()
         await self._refreshes.cancel_all()
+        await self._low_priority_refreshes.cancel_all()
 
     async def clear_failures(self) -> None:
         """Cancel running calls and lift every backoff, suspension and rate limit."""
@@ -104,17 +109,37 @@ class ProviderGateway:
         await self._budget.clear()
         await self.cache.clear()
 
-    async def _refresh(
+    def _find_refresh(self, request: ProviderRequest[T], caller: Caller) -> asyncio.Task[None] | None:
+        """A caller with priority joins no low-priority call, which can be queued behind a long backlog."""
+        refresh = self._refreshes.get(request.cache_key)
+        if refresh or self._get_channel(request.provider).queue.has_priority(caller, 1):
+            return refresh
+        return self._low_priority_refreshes.get(request.cache_key)
+
+    def _start_call(
         self,
         requests: Sequence[ProviderRequest[T]],
         url: str,
         cost: int,
         parse: Callable[[httpx.Response], dict[int, T]],
-        client_address: str | None,
+        caller: Caller,
+    ) -> None:
+        channel = self._get_channel(requests[0].provider)
+        has_priority = channel.queue.has_priority(caller, cost)
+        channel.queue.record_call(caller, cost)
+        send = partial(channel.send, url, requests[0].headers, cost, caller, has_priority)
+        refreshes = self._refreshes if has_priority else self._low_priority_refreshes
+        refreshes.start(_get_keys(requests), self._refresh(requests, send, parse))
+
+    async def _refresh(
+        self,
+        requests: Sequence[ProviderRequest[T]],
+        send: Callable[[], Awaitable[httpx.Response]],
+        parse: Callable[[httpx.Response], dict[int, T]],
     ) -> None:
         first = requests[0]
         try:
-            response = await self._get_channel(first.provider).send(url, first.headers, cost, client_address)
+            response = await send()
             if response.status_code not in {HTTPStatus.OK, *first.extra_statuses}:
                 raise ProviderError(f"reply has status {response.status_code}")
             values_by_index = parse(response)

@@ -8,6 +8,7 @@ from datetime import timedelta
 import httpx
 from pydantic import TypeAdapter
 
+from seaward.providers.caller import Caller
 from seaward.providers.client import ProviderClient
 from seaward.providers.request import Provider, ProviderRequest
 
@@ -48,4 +49,4 @@ def build_request(path="a", **provider_changes):
 
 
 def create_client(gateway, address="192.0.2.1", timeout_seconds=120):
-    return ProviderClient(gateway, address, time.monotonic() + timeout_seconds)
+    return ProviderClient(gateway, Caller(address), time.monotonic() + timeout_seconds)

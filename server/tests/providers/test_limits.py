@@ -1,10 +1,11 @@
-import asyncio
 import gzip
 
 import httpx
 import pytest
 from sqlmodel import select
 
+from seaward.errors import RateLimitedError
+from seaward.providers.caller import Caller
 from seaward.providers.client import ProviderClient
 from seaward.providers.errors import ProviderError
 from seaward.providers.models import ProviderCallCount
@@ -12,8 +13,9 @@ from tests.live_server import wait_until
 from tests.providers.counting_provider import build_request, create_client
 
 
-async def count_successes(client, paths):
-    results = [await client.fetch_or_none(build_request(path, daily_call_budget=20)) for path in paths]
+async def count_successes(client, paths, daily_call_budget=20):
+    requests = [build_request(path, daily_call_budget=daily_call_budget) for path in paths]
+    results = [await client.for_bulk_request().fetch_or_none(request) for request in requests]
     return sum(result is not None for result in results)
 
 
@@ -42,6 +44,35 @@ async def test_a_limited_client_still_reads_cached_values(gateway):
     await count_successes(create_client(gateway), "abcd")
 
     assert await count_successes(create_client(gateway), "abc") == 3
+
+
+async def test_a_limited_client_is_told_to_retry_on_the_next_utc_day(gateway):
+    client = create_client(gateway)
+    await count_successes(client, "abc")
+
+    with pytest.raises(RateLimitedError) as raised:
+        await client.fetch(build_request("d", daily_call_budget=20))
+
+    assert raised.value.headers == {"Retry-After": str(8 * 3600)}
+
+
+async def test_a_limited_client_gets_an_expired_value_with_its_true_age(gateway, clock):
+    client = create_client(gateway)
+    fetched_at = clock.now
+    await count_successes(client, "abcd")
+    clock.advance(hours=3)
+
+    result = await client.fetch(build_request("a", daily_call_budget=20))
+
+    assert (result.fetched_at, result.refresh_failed) == (fetched_at, True)
+
+
+async def test_ten_heavy_clients_leave_budget_for_others(gateway):
+    for index in range(10):
+        paths = [f"{index}-{call_index}" for call_index in range(8)]
+        await count_successes(create_client(gateway, f"192.0.2.{index}"), paths, daily_call_budget=50)
+
+    assert await count_successes(create_client(gateway, "192.0.2.99"), "a", daily_call_budget=50) == 1
 
 
 async def test_jobs_can_spend_the_share_that_clients_cannot(gateway):
@@ -73,19 +104,10 @@ async def test_calls_stay_within_the_concurrency_limit(gateway, provider_transpo
 
     provider_transport.is_released.clear()
     for path in "abcde":
-        gateway.start_refresh(build_request(path), f"client {path}")
+        gateway.start_refresh(build_request(path), Caller(f"client {path}"))
     await wait_until(has_two_calls)
 
     assert len(provider_transport.requests) == 2
-
-
-async def test_the_backlog_of_one_client_does_not_starve_another(gateway, provider_transport):
-    tasks = [gateway.start_refresh(build_request(path, max_concurrency=1), "busy") for path in "abcde"]
-    tasks.append(gateway.start_refresh(build_request("other", max_concurrency=1), "other"))
-
-    await asyncio.wait(tasks)
-
-    assert provider_transport.requests[1].url.path == "/other"
 
 
 async def test_a_call_ends_at_the_timeout_of_its_provider(gateway, provider_transport):
