@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from seaward.catalog import Beach, load_beaches
-from seaward.database import create_session
+from seaward.database import open_request_session
 from seaward.errors import BeachNotFoundError
 from seaward.services import Clock, Services
 from seaward.settings import Settings
@@ -37,7 +37,7 @@ async def get_clock(services: ServicesDep) -> Clock:
 
 
 async def open_session(engine: EngineDep) -> AsyncIterator[AsyncSession]:
-    async with create_session(engine) as session:
+    async with open_request_session(engine) as session:
         yield session
 
 

@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from seaward.accounts.errors import UnauthorizedError
 from seaward.accounts.sessions import get_member_session
 from seaward.accounts.tokens import decode_token
-from seaward.database import create_session
+from seaward.database import open_request_session
 from seaward.events import EventHub, SessionRevoked, Subscription, build_topic
 from seaward.services import Clock
 from seaward.websocket.schemas import (
@@ -74,7 +74,7 @@ class EventConnection:
         # Subscribing before the lookup ensures that a concurrent revocation is seen by one or the other.
         self._account_topics = {build_topic("session", claims.session_id)}
         self._update_topics()
-        async with create_session(self.engine) as session:
+        async with open_request_session(self.engine) as session:
             member_session = await get_member_session(session, claims.session_id)
         self._token_expires_at = claims.expires_at
         self._account_topics.add(build_topic("member", member_session.member_id))

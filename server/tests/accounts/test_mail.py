@@ -1,9 +1,11 @@
 import asyncio
 import email
 import re
+import ssl
 from dataclasses import replace
 
 import pytest
+import trustme
 from aiosmtpd.smtp import SMTP, AuthResult
 from pydantic import AnyUrl, NameEmail
 
@@ -109,3 +111,47 @@ async def test_a_tls_url_never_falls_back_to_plain_text(smtp_server, recorder, u
         await create_sender(smtp_server, url_prefix).send("member@example.com", "Subject", "Body")
 
     assert recorder.envelopes == []
+
+
+@pytest.fixture
+def certificate_authority():
+    return trustme.CA()
+
+
+@pytest.fixture(params=["smtps", "smtp+starttls"])
+async def tls_sender(request, recorder, certificate_authority):
+    context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
+    certificate_authority.issue_cert("127.0.0.1").configure_cert(context)
+    uses_starttls = request.param == "smtp+starttls"
+
+    def create_protocol():
+        return SMTP(
+            recorder,
+            hostname="localhost",
+            authenticator=recorder.authenticate,
+            auth_require_tls=uses_starttls,
+            tls_context=context if uses_starttls else None,
+            require_starttls=uses_starttls,
+        )
+
+    loop = asyncio.get_running_loop()
+    async with await loop.create_server(
+        create_protocol, "127.0.0.1", 0, ssl=None if uses_starttls else context
+    ) as server:
+        yield create_sender(server, f"{request.param}://user:password@")
+
+
+async def test_mail_is_sent_over_tls(tls_sender, recorder, certificate_authority, monkeypatch):
+    with certificate_authority.cert_pem.tempfile() as path:
+        monkeypatch.setenv("SSL_CERT_FILE", path)
+
+        await tls_sender.send("member@example.com", "Subject", "Body")
+
+    assert (recorder.logins, len(recorder.envelopes)) == ([(b"user", b"password")], 1)
+
+
+async def test_a_server_with_an_untrusted_certificate_gets_no_password(tls_sender, recorder):
+    with pytest.raises(MailUnavailableError):
+        await tls_sender.send("member@example.com", "Subject", "Body")
+
+    assert recorder.logins == []
