@@ -18,7 +18,7 @@ export type CatalogBeach = Beach & {
   /** How well known the beach is, from 0 to 9. */
   prominence: number;
   aliases: string[];
-  /** The postal city, regions and lake that the beach belongs to. */
+  /** The postal city, regions, lake and streets that the beach is also found by. */
   areas: string[];
 };
 

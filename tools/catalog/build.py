@@ -101,6 +101,7 @@ def build_catalog(directory: Path, published_records: Sequence[SourceRecord]) ->
             *(city.name for city in postal_index.find_nearest(record.state, position, 1)),
             *(region.name for region in regions if region.contains(record.state, position)),
             *([lake_name] if lake_name else []),
+            *listing.areas,
         ]
         beaches.append(
             Beach(

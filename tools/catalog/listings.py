@@ -6,7 +6,7 @@ from dataclasses import dataclass, replace
 
 from catalog.geo import get_distance_m
 from catalog.merge import SiteGroup
-from catalog.names import BEACH_WORDS, get_name_key, is_distinctive
+from catalog.names import BEACH_WORDS, get_name_key, is_distinctive, names_feature
 from catalog.sites import Site
 from catalog.sources import Source
 from catalog.spelling import fold_text
@@ -22,6 +22,8 @@ class Listing:
     name: str
     town: str
     aliases: tuple[str, ...]
+    # Streets and places that the source labels mention.
+    areas: tuple[str, ...]
     prominence: int
 
 
@@ -53,12 +55,6 @@ def select_new_terms(terms: Iterable[str], known_terms: Iterable[str]) -> tuple[
     return tuple(selected)
 
 
-def get_aliases(group: SiteGroup, name: str, town: str) -> tuple[str, ...]:
-    curated = group.primary.well_known.aliases if group.primary.well_known else ()
-    merged = (alias for site in group.sites for alias in (site.name.base, *site.name.aliases))
-    return curated + select_new_terms(filter(is_distinctive, merged), [name, town, *curated])
-
-
 def get_lookup_key(site: Site, name: str) -> tuple[str, str]:
     return site.record.state, get_name_key(name)
 
@@ -82,9 +78,32 @@ def is_name_taken(name: str, listing: Listing, index: ListingsByName) -> bool:
     )
 
 
+def get_curated_aliases(site: Site) -> tuple[str, ...]:
+    return site.well_known.aliases if site.well_known else ()
+
+
 def create_listing(group: SiteGroup, town: str) -> Listing:
-    name = group.primary.name.base
-    return Listing(group.primary, name, town, get_aliases(group, name, town), get_prominence(group))
+    name, curated = group.primary.name.base, get_curated_aliases(group.primary)
+    merged = (term for site in group.sites for term in (site.name.base, *site.name.aliases))
+    terms = select_new_terms(filter(is_distinctive, merged), [name, town, *curated])
+    return Listing(
+        group.primary,
+        name,
+        town,
+        aliases=curated + tuple(filter(names_feature, terms)),
+        areas=tuple(term for term in terms if not names_feature(term)),
+        prominence=get_prominence(group),
+    )
+
+
+def remove_neighbor_aliases(listing: Listing, index: ListingsByName) -> Listing:
+    """A misplaced record can bring along the name of a neighboring beach."""
+    aliases = tuple(
+        alias
+        for alias in listing.aliases
+        if alias in get_curated_aliases(listing.site) or not is_name_taken(alias, listing, index)
+    )
+    return replace(listing, aliases=aliases)
 
 
 def disambiguate_listings(candidates: Sequence[Listing]) -> list[Listing]:
@@ -101,12 +120,4 @@ def disambiguate_listings(candidates: Sequence[Listing]) -> list[Listing]:
         if is_usable or listing.site.is_required:
             accepted.append(listing)
             accepted_by_name[get_lookup_key(listing.site, listing.name)].append(listing)
-    return [
-        replace(
-            listing,
-            aliases=tuple(
-                alias for alias in listing.aliases if not is_name_taken(alias, listing, accepted_by_name)
-            ),
-        )
-        for listing in accepted
-    ]
+    return [remove_neighbor_aliases(listing, accepted_by_name) for listing in accepted]

@@ -107,9 +107,12 @@ def is_beach_name(name: str) -> bool:
     return names_beach_or_park(name) or not FACILITY_WORDS.search(name)
 
 
+def names_feature(name: str) -> bool:
+    return bool(BEACH_WORDS.search(name) or FEATURE_WORDS.search(name) or name.startswith("The "))
+
+
 def add_beach_suffix(name: str) -> str:
-    has_noun = BEACH_WORDS.search(name) or FEATURE_WORDS.search(name) or name.startswith("The ")
-    return name if has_noun else f"{name} Beach"
+    return name if names_feature(name) else f"{name} Beach"
 
 
 def parse_new_jersey_site(site: re.Match[str]) -> BeachName | None:

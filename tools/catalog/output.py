@@ -27,7 +27,7 @@ class Beach:
     shore_normal_deg: int
     tide_station: Station | None
     buoys: Sequence[Station]
-    # The postal city, regions and lake, which search treats like the town.
+    # The postal city, regions, lake and streets, which search treats like the town.
     areas: Sequence[str]
 
 
