@@ -29,6 +29,8 @@ test.each([
   ['kaanapali', "Ka'anapali Beach, Lahaina, HI"],
   ['hanauma bay beach', 'Hanauma Bay, Honolulu, HI'],
   ['miami', 'South Beach, Miami Beach, FL'],
+  ['huntington beach', 'Huntington City Beach, Huntington Beach, CA'],
+  ['san diego', 'Mission Beach, San Diego, CA'],
   ['chicago', 'Oak Street Beach, Chicago, IL'],
   ['outer banks', 'Nags Head Beach, Nags Head, NC'],
   ['pier 60', 'Clearwater Beach, Clearwater, FL'],

@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { type Beach, formatBeachLocation } from '@/catalog/beaches';
 import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
+import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -35,15 +36,18 @@ export function BeachRow({ beach, matchingTerm, distanceText }: BeachRowProps): 
       <ShoreGlyph shoreNormalDeg={beach.shoreNormalDeg} />
       <View style={beachRowStyles.text}>
         <Text variant="heading">{beach.name}</Text>
-        <Text color="textSecondary">{matchingTerm ? `${locationText} · ${matchingTerm}` : locationText}</Text>
+        <Row isSpread style={beachRowStyles.details}>
+          <Text color="textSecondary" style={beachRowStyles.location}>
+            {matchingTerm ? `${locationText} · ${matchingTerm}` : locationText}
+          </Text>
+          {distanceText && (
+            <Text variant="label" color="textSecondary">
+              {distanceText}
+            </Text>
+          )}
+        </Row>
       </View>
-      {distanceText ? (
-        <Text variant="label" color="textSecondary">
-          {distanceText}
-        </Text>
-      ) : (
-        <Icon symbol={icons.chevronRight} size={18} />
-      )}
+      <Icon symbol={icons.chevronRight} size={18} />
     </Touchable>
   );
 }
@@ -51,4 +55,6 @@ export function BeachRow({ beach, matchingTerm, distanceText }: BeachRowProps): 
 export const beachRowStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1, gap: 2 },
+  details: { rowGap: 0 },
+  location: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { type ReactNode, useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useNearMe } from '@/search/hooks/useNearMe';
@@ -15,19 +15,8 @@ import { SearchField } from './SearchField';
 import { SearchResults } from './SearchResults';
 import { Suggestions } from './Suggestions';
 
-/** Calls `onRequest` once for each navigation to /search?nearMe=1. */
-function useNearMeRequest(onRequest: () => void): void {
-  const isRequested = useLocalSearchParams<{ nearMe?: string }>().nearMe === '1';
-  const navigation = useNavigation<{ setParams: (params: { nearMe?: string }) => void }>();
-  const handleRequest = useEffectEvent(onRequest);
-  useEffect(() => {
-    if (!isRequested) return;
-    navigation.setParams({ nearMe: undefined });
-    handleRequest();
-  }, [isRequested, navigation]);
-}
-
 export function SearchScreen(): ReactNode {
+  const { nearMe } = useLocalSearchParams<{ nearMe?: string }>();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const { state, locate, reset } = useNearMe();
@@ -37,13 +26,20 @@ export function SearchScreen(): ReactNode {
     reset();
   }
 
-  function startNearMe(): void {
+  const startNearMe = useCallback(() => {
     Keyboard.dismiss();
     setQuery('');
     locate();
-  }
+  }, [locate]);
 
-  useNearMeRequest(startNearMe);
+  // A link to /search?nearMe=1 starts Near me once. The parameter can be cleared only after the screen has focus.
+  useFocusEffect(
+    useCallback(() => {
+      if (nearMe !== '1') return;
+      router.setParams({ nearMe: undefined });
+      startNearMe();
+    }, [nearMe, startNearMe]),
+  );
 
   function renderContent(): ReactNode {
     if (state.status === 'locating') return <NearbyBeachesSkeleton onCancel={reset} />;

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { useServices } from '@/platform/services';
 import { locateNearestBeaches, type NearMeResult } from '@/search/nearestBeaches';
@@ -19,9 +20,10 @@ export function useNearMe(): NearMe {
     mutationFn: () => locateNearestBeaches(location),
     gcTime: 0,
   });
+  const locate = useCallback<NearMe['locate']>((callbacks) => mutate(undefined, callbacks), [mutate]);
   return {
     state: data ?? { status: isPending ? 'locating' : 'idle' },
-    locate: (callbacks) => mutate(undefined, callbacks),
+    locate,
     reset,
   };
 }
