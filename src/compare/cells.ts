@@ -6,7 +6,7 @@ import { findNextWindow, isAfterDark } from '@/planner/windows';
 import { formatHourRange, formatWindow } from '@/planner/windowText';
 import type { ProvenanceProps } from '@/readings/Provenance';
 import { getTideState, listTideSegments } from '@/tides/tideCurve';
-import { countDaysAhead, formatDayAndTime, formatLocalTime } from '@/time/localTime';
+import { countDaysAhead, formatDayAndTime, formatLocalDate } from '@/time/localTime';
 import {
   formatMeasurement,
   measureHeight,
@@ -123,7 +123,7 @@ export function createWindowCell(
   const dayLabel =
     countDaysAhead(window.start, now, timeZone) === 0
       ? 'Today'
-      : formatLocalTime(window.start, timeZone, 'EEE');
+      : formatLocalDate(window.start, timeZone, 'EEE');
   const [text, hourRange] =
     window.start <= now
       ? ['Now', formatWindow(window, now, timeZone).replace('Now ', '')]

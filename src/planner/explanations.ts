@@ -4,7 +4,7 @@ import {
   countDaysAhead,
   formatClockLabel,
   formatClockTime,
-  formatLocalTime,
+  formatLocalDate,
   getLocalHour,
   getZoneAbbreviation,
 } from '@/time/localTime';
@@ -55,7 +55,7 @@ export function formatHourLabel(start: number, timeZone: string): string {
 
 /** "3 PM doesn’t fit" or "Sun 9 AM fits". */
 export function formatHourVerdict({ start, fit }: RatedHour, now: number, timeZone: string): string {
-  const day = countDaysAhead(start, now, timeZone) === 0 ? '' : formatLocalTime(start, timeZone, 'EEE ');
+  const day = countDaysAhead(start, now, timeZone) === 0 ? '' : formatLocalDate(start, timeZone, 'EEE ');
   const time = isRepeatedHour(start, timeZone)
     ? formatHourLabel(start, timeZone)
     : formatClockTime(start, timeZone);

@@ -2,7 +2,7 @@ import {
   countDaysAhead,
   formatClockLabel,
   formatDayName,
-  formatLocalTime,
+  formatLocalDate,
   getZoneAbbreviation,
   getZoneSuffix,
   type TimeRange,
@@ -21,7 +21,7 @@ function endsOnLaterDay({ start, end }: TimeRange, timeZone: string): boolean {
 function formatRangeEnd(range: TimeRange, timeZone: string): string {
   const clockLabel = formatClockLabel(range.end, timeZone);
   if (!endsOnLaterDay(range, timeZone)) return clockLabel.replace('12 AM', 'midnight');
-  return `${formatLocalTime(range.end, timeZone, 'EEE')} ${clockLabel}`;
+  return `${formatLocalDate(range.end, timeZone, 'EEE')} ${clockLabel}`;
 }
 
 /** "9–11 AM", "9 AM–12 PM" or "9 PM–Sun 2 AM". A range across a clock change names both zones. */
@@ -68,5 +68,5 @@ export function formatFitCount(hours: readonly RatedHour[]): string {
 /** "Sat, Jul 17, 9 AM–12 PM EDT": for text that is read later, or in another zone. */
 export function formatDatedWindow(window: TimeRange, timeZone: string): string {
   const hourRange = formatHourRange(window, timeZone, ` ${getZoneAbbreviation(window.start, timeZone)}`);
-  return `${formatLocalTime(window.start, timeZone, 'EEE, MMM d')}, ${hourRange}`;
+  return `${formatLocalDate(window.start, timeZone, 'EEE, MMM d')}, ${hourRange}`;
 }

@@ -39,7 +39,7 @@ export function getLocalHour(time: number, timeZone: string): number {
 }
 
 /** Formats the calendar date in `timeZone` with a date-fns `pattern` of date tokens alone. */
-export function formatLocalTime(time: number, timeZone: string, pattern: string): string {
+export function formatLocalDate(time: number, timeZone: string, pattern: string): string {
   return format(parseISO(getLocalDate(time, timeZone)), pattern);
 }
 
@@ -89,12 +89,12 @@ export function formatDayName(time: number, now: number, timeZone: string): stri
   if (dayCount === 0) return 'Today';
   if (dayCount === 1) return 'Tomorrow';
   if (dayCount === -1) return 'Yesterday';
-  return formatLocalTime(time, timeZone, dayCount > 0 && dayCount < 7 ? 'EEEE' : 'MMM d');
+  return formatLocalDate(time, timeZone, dayCount > 0 && dayCount < 7 ? 'EEEE' : 'MMM d');
 }
 
 /** "9:41 AM" today, otherwise "Sun 9:41 AM"; with the zone when the phone is in another. */
 export function formatDayAndTime(time: number, now: number, timeZone: string): string {
   const clockTime = formatClockTime(time, timeZone);
   if (countDaysAhead(time, now, timeZone) === 0) return clockTime;
-  return `${formatLocalTime(time, timeZone, 'EEE')} ${clockTime}`;
+  return `${formatLocalDate(time, timeZone, 'EEE')} ${clockTime}`;
 }

@@ -9,7 +9,7 @@ import type { NoticeSet } from '@/notices/types';
 import { THUNDER_WARNING } from '@/planner/warnings';
 import { useUnits } from '@/preferences/store';
 import { useNow } from '@/time/clock';
-import { formatDayName, formatLocalTime } from '@/time/localTime';
+import { formatDayName, formatLocalDate } from '@/time/localTime';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -68,7 +68,7 @@ export function DayCard({ beach, day, scale, notices, tidesQuery }: DayCardProps
             <Text variant="heading">
               {dayName}{' '}
               <Text color="textSecondary" style={styles.date}>
-                {formatLocalTime(day.start, beach.timeZone, 'MMM d')}
+                {formatLocalDate(day.start, beach.timeZone, 'MMM d')}
               </Text>
             </Text>
             <Row style={styles.water}>

@@ -7,7 +7,7 @@ import type { RatedHour } from '@/planner/timeline';
 import { findWindows } from '@/planner/windows';
 import { formatFitCount, formatHourRange } from '@/planner/windowText';
 import { useNow } from '@/time/clock';
-import { formatDayName, formatLocalTime } from '@/time/localTime';
+import { formatDayName, formatLocalDate } from '@/time/localTime';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
@@ -54,7 +54,7 @@ export function WeekGrid({ days, hours, timeZone }: WeekGridProps): ReactNode {
         >
           {days.map((day, index) => (
             <Text key={day.date} variant="captionStrong" style={styles.dayName}>
-              {index === 0 ? 'Today' : formatLocalTime(day.start, timeZone, 'EEE')}
+              {index === 0 ? 'Today' : formatLocalDate(day.start, timeZone, 'EEE')}
             </Text>
           ))}
         </View>

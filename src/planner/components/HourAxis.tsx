@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TimelineHour } from '@/planner/timeline';
-import { formatClockLabel, formatLocalTime, getLocalHour } from '@/time/localTime';
+import { formatClockLabel, formatLocalDate, getLocalHour } from '@/time/localTime';
 import { Text } from '@/ui/Text';
 
 import { COLUMN_WIDTH, MAX_CHART_TEXT_SCALE } from './chartLayout';
@@ -38,7 +38,7 @@ export function HourAxis({
             maxFontSizeMultiplier={MAX_CHART_TEXT_SCALE}
             style={[styles.label, { left: index * COLUMN_WIDTH }]}
           >
-            {isMidnight ? formatLocalTime(start, timeZone, 'EEE') : formatClockLabel(start, timeZone)}
+            {isMidnight ? formatLocalDate(start, timeZone, 'EEE') : formatClockLabel(start, timeZone)}
           </Text>
         );
       })}
