@@ -10,7 +10,6 @@ import {
 } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-
 import { BrowserMarkers } from './BrowserMarkers';
 import { BrowserTiles } from './BrowserTiles';
 

@@ -1,4 +1,3 @@
-
 import { convertCameraToRegion, type Coordinate, projectCoordinate, type Size } from '@/platform/map/camera';
 import { getClusterOptions } from '@/platform/map/clustering';
 import {

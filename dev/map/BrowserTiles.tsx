@@ -1,4 +1,3 @@
-
 import { type Camera, projectCoordinate, type Size, TILE_WIDTH } from '@/platform/map/camera';
 import {
   type ColorScheme,
@@ -70,16 +69,14 @@ export function BrowserTiles({ camera, size }: { camera: Camera; size: Size }): 
       const image = findTileImage({ zoom, x, y }, colorScheme);
       if (!image) continue;
       const scale = 2 ** image.levelCount;
-      // Whole, overlapping pixels leave no seam between tiles.
-      const width = Math.ceil(tileWidth) + 1;
-      const style = {
-        position: 'absolute',
-        left: Math.floor(column * tileWidth - originX),
-        top: Math.floor(y * tileWidth - originY),
-        width,
-        height: width,
-        background: `url(${image.url}) ${-(x % scale) * width}px ${-(y % scale) * width}px / ${scale * width}px`,
-      } as const;
+      // Edges on whole pixels leave no seam between tiles.
+      const left = Math.round(column * tileWidth - originX);
+      const top = Math.round(y * tileWidth - originY);
+      const width = Math.round((column + 1) * tileWidth - originX) - left;
+      const height = Math.round((y + 1) * tileWidth - originY) - top;
+      const position = `${-(x % scale) * width}px ${-(y % scale) * height}px`;
+      const background = `url(${image.url}) ${position} / ${scale * width}px ${scale * height}px`;
+      const style = { position: 'absolute', left, top, width, height, background } as const;
       tiles.push(<div key={`${zoom}/${column}/${y}`} data-testid="map-tile" style={style} />);
     }
   }

@@ -19,6 +19,9 @@ Resolution = Literal["c", "l", "i", "h"]
 MIN_ISLAND_AREA_KM2: dict[Resolution, float] = {"c": 500, "l": 40, "i": 2, "h": 0.03}
 MIN_LAKE_AREA_KM2: dict[Resolution, float] = {"c": 15000, "l": 2500, "i": 100, "h": 4}
 
+# Omits the states of Latin America. Every border between two US states lies north of this.
+MIN_STATE_BORDER_LATITUDE = 29
+
 LAND_LEVEL = 1
 LAKE_LEVEL = 2
 LAKE_ISLAND_LEVEL = 3
@@ -59,6 +62,7 @@ def index_borders(directory: Path, resolution: Resolution) -> STRtree:
             shapely.LineString(record.coordinates)
             for layer in ("countries", "states")
             for record in read_records(directory, layer, resolution)
+            if layer == "countries" or record.coordinates[:, 1].min() >= MIN_STATE_BORDER_LATITUDE
         ]
     )
 

@@ -36,7 +36,8 @@ def build_layers(
 ) -> dict[str, Layer]:
     tiles_by_zoom = {zoom: find_tiles_near_beaches(beach_coordinates, zoom) for zoom in BEACH_MARGIN_BY_ZOOM}
     labels_by_zoom = {
-        zoom: layout_labels(towns, zoom, tiles, load_font(font_path)) for zoom, tiles in tiles_by_zoom.items()
+        zoom: layout_labels(towns, beach_coordinates, zoom, tiles, load_font(font_path))
+        for zoom, tiles in tiles_by_zoom.items()
     }
     tile_labels = plan_coast_tiles(set().union(*tiles_by_zoom.values()), labels_by_zoom)
     # Tiles that share corrected land are adjacent in this order, so a process corrects it once.

@@ -18,7 +18,7 @@ class Colors(NamedTuple):
 
 COLOR_SCHEMES = {
     "light": Colors(sea="#B4DCEB", land="#F5EFE2", border="#AEBBBF", text="#4C6270"),
-    "dark": Colors(sea="#0A2636", land="#2F3F45", border="#62767F", text="#B4C6CF"),
+    "dark": Colors(sea="#0F3B50", land="#4B524D", border="#828F8F", text="#D5E0E5"),
 }
 
 

@@ -25,6 +25,7 @@ CORRECTION_MARGIN_DEG = 0.08
 # Half the width of the widest strip of water that counts as GSHHG displacement.
 OCEAN_DISPLACEMENT_RADIUS_DEG = 0.004
 LAKE_DISPLACEMENT_RADIUS_DEG = 0.01
+MAX_SMALL_ISLAND_AREA_DEG2 = 0.015
 GREAT_LAKES_BOUNDS = Bounds(-93, 41, -75.5, 49.5)
 SMOOTHING_SEGMENT_DEG = 0.006
 SMOOTHING_ITERATION_COUNT = 3
@@ -74,7 +75,12 @@ def correct_land(land: BaseGeometry, coastal_water: BaseGeometry, bounds: Bounds
     unmatched_water = dry_area.difference(land)
     wide_water = buffer_area(buffer_area(unmatched_water, -radius), 1.5 * radius)
     narrow_water = shapely.get_parts(unmatched_water.difference(wide_water))
-    displaced_water = shapely.union_all(narrow_water[shapely.dwithin(narrow_water, coastal_water, 1e-7)])
+    shapely.prepare([land, coastal_water])
+    # A narrow strip far from land is a gap between two NWS zones.
+    is_displaced = shapely.dwithin(coastal_water, narrow_water, 1e-7) & shapely.dwithin(
+        land, narrow_water, 3 * radius
+    )
+    displaced_water = shapely.union_all(narrow_water[is_displaced])
     displaced_water = displaced_water.intersection(
         buffer_area(coastal_water.simplify(radius / 5), 3 * radius)
     )
@@ -82,9 +88,22 @@ def correct_land(land: BaseGeometry, coastal_water: BaseGeometry, bounds: Bounds
     shapely.prepare(dry_area)
     islands = shapely.get_parts(land)
     omitted_islands = islands[~shapely.dwithin(dry_area, islands, radius)]
+    # GSHHG displaces some small islands, such as those of American Samoa, by more than radius.
+    small_islands = [
+        part
+        for part in list_polygons(dry_area)
+        if part.area < MAX_SMALL_ISLAND_AREA_DEG2
+        and shapely.box(*bounds).contains_properly(part)
+        and land.dwithin(part, 3 * radius)
+    ]
     # The buffer closes the hairline gaps that floating point leaves between adjacent parts.
     return shapely.union_all(
-        [land.difference(coastal_water), displaced_water.buffer(1e-6, quad_segs=1), *omitted_islands]
+        [
+            land.difference(coastal_water),
+            displaced_water.buffer(1e-6, quad_segs=1),
+            *omitted_islands,
+            *small_islands,
+        ]
     )
 
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsOffline } from '@/api/connection';
 import { type Beach, formatBeachLocation } from '@/catalog/beaches';
@@ -13,6 +13,7 @@ import { SourceProvenance } from '@/readings/SourceProvenance';
 import { useSummary } from '@/summaries/hooks/useSummaries';
 import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
+import { Row } from '@/ui/Row';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
@@ -22,9 +23,12 @@ import { measureTemperature } from '@/units/measurements';
 import { BottomCard } from './BottomCard';
 
 const SOURCE_LINE_HEIGHT = 18;
+/** Under large text the names need more than this, and the temperature moves to its own line. */
+const MIN_NAMES_WIDTH = 130;
 
 /** The selected beach and its water temperature. Pressing it opens the beach. */
 export function BeachCard({ beach, onClose }: { beach: Beach; onClose: () => void }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const units = useUnits();
   const isOffline = useIsOffline();
   const query = useSummary(beach.id);
@@ -36,8 +40,8 @@ export function BeachCard({ beach, onClose }: { beach: Beach; onClose: () => voi
   return (
     <BottomCard onClose={onClose}>
       <Touchable style={styles.summary} onPress={() => router.push(`/beaches/${beach.id}`)}>
-        <View style={styles.row}>
-          <View style={styles.names}>
+        <Row isSpread>
+          <View style={{ flexGrow: 1, flexBasis: MIN_NAMES_WIDTH * fontScale }}>
             <Text variant="heading">{beach.name}</Text>
             <Text color="textSecondary">{formatBeachLocation(beach)}</Text>
           </View>
@@ -47,7 +51,7 @@ export function BeachCard({ beach, onClose }: { beach: Beach; onClose: () => voi
             <MeasuredValue measurement={temperature} size="value" />
           )}
           <Icon symbol={icons.chevronRight} />
-        </View>
+        </Row>
         {isLoading && <Skeleton width="70%" height={SOURCE_LINE_HEIGHT} />}
         <SourceProvenance of={reading} subject="Water" layout="line" />
       </Touchable>
@@ -62,8 +66,4 @@ export function BeachCard({ beach, onClose }: { beach: Beach; onClose: () => voi
   );
 }
 
-const styles = StyleSheet.create({
-  summary: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  names: { flex: 1 },
-});
+const styles = StyleSheet.create({ summary: { gap: spacing.sm } });

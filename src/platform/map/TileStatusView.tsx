@@ -38,7 +38,7 @@ export function TileStatusView({ status, onRetry }: TileStatusViewProps): ReactN
         <EmptyState
           icon={icons.warning}
           title="Couldn’t prepare the map"
-          message="It needs about 50 MB of free storage. Free some up and try again."
+          message="It needs about 80 MB of free storage. Free some up and try again."
         >
           <Button label="Retry" onPress={onRetry} />
         </EmptyState>
