@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import type { Beach } from '@/catalog/beaches';
-import { ALERT_HOUR_COUNT } from '@/morning-alerts/preview';
 import { useAlert } from '@/morning-alerts/hooks/useAlert';
 import { useAlertSwitch } from '@/morning-alerts/hooks/useAlertSwitch';
 import { useAreAlertsUnavailable } from '@/morning-alerts/hooks/useAreAlertsUnavailable';
+import { ALERT_HOUR_COUNT } from '@/morning-alerts/preview';
 import { updateAlert } from '@/preferences/actions';
 import { icons } from '@/ui/icons';
 import { ListRow } from '@/ui/ListRow';
