@@ -35,7 +35,7 @@ export function ApiProvider({ getPinnedBeachIds, children }: ApiProviderProps): 
   useEffect(() => {
     onlineManager.setOnline(!isOffline);
     if (!isOffline) return;
-    // The client records the outcome of every request, so a successful probe ends the offline state.
+    // The client records the outcome of every request, so a successful probe marks the server reachable.
     const timer = setInterval(() => api.get('/health').catch(() => undefined), PROBE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [api, isOffline]);

@@ -1,5 +1,6 @@
-import type { UseQueryOptions } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
+import { useIsFocused } from 'expo-router';
 
 import { createBeachQueryKey } from './queryClient';
 import type { paths } from './schema';
@@ -38,4 +39,9 @@ export function createBeachQuery<Resource extends BeachResource>(
     queryKey: createBeachQueryKey(beachId, resource),
     queryFn: () => fetchBeachResource(api, beachId, resource),
   };
+}
+
+/** Runs a query only while its screen is in front. A covered screen keeps its data, and refreshes on return. */
+export function useScreenQuery<Reply>(options: BeachQueryOptions<Reply>): UseQueryResult<Reply> {
+  return useQuery({ ...options, enabled: useIsFocused() });
 }

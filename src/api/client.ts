@@ -1,7 +1,7 @@
-import axios, { type AxiosInstance, isAxiosError, isCancel } from 'axios';
+import axios, { type AxiosInstance, AxiosError, isAxiosError } from 'axios';
 import { createContext, use } from 'react';
 
-import { setServerReachable } from './connection';
+import { recordFailure, recordReply } from './connection';
 
 /** The server answers within 5 s. The rest allows for a weak signal. */
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -30,7 +30,10 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }: ApiClient
     paramsSerializer: { indexes: null },
   });
 
+  const sendTimes = new WeakMap<object, number>();
+
   client.interceptors.request.use((request) => {
+    sendTimes.set(request, Date.now());
     const token = getToken?.();
     if (token) request.headers.setAuthorization(`Bearer ${token}`, false);
     return request;
@@ -38,17 +41,18 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized }: ApiClient
 
   client.interceptors.response.use(
     (response) => {
-      setServerReachable(true);
+      recordReply();
       return response;
     },
     (error: unknown) => {
-      if (isAxiosError(error) && !isCancel(error)) {
-        const status = getErrorStatus(error);
-        setServerReachable(status !== undefined && !GATEWAY_STATUSES.includes(status));
-      }
-      if (isAxiosError(error) && error.response?.status === 401) {
-        const authorization = error.config?.headers.Authorization;
-        if (typeof authorization === 'string') onUnauthorized?.(authorization.replace('Bearer ', ''));
+      if (!isAxiosError(error) || !error.config || error.code === AxiosError.ERR_CANCELED) throw error;
+      const status = getErrorStatus(error);
+      if (status !== undefined && !GATEWAY_STATUSES.includes(status)) recordReply();
+      else recordFailure(sendTimes.get(error.config) ?? Date.now());
+
+      const authorization = error.config.headers.Authorization;
+      if (status === 401 && typeof authorization === 'string') {
+        onUnauthorized?.(authorization.replace('Bearer ', ''));
       }
       throw error;
     },

@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister, type PersistedQuery } from '@tanstack/query-persist-client-core';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryState } from '@tanstack/react-query';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
@@ -11,6 +11,7 @@ import { getErrorStatus } from './client';
 const CACHE_FORMAT_VERSION = 1;
 const MAX_CACHE_AGE_MS = 30 * millisecondsInDay;
 export const REFRESH_INTERVAL_MS = 5 * millisecondsInMinute;
+const INCOMPLETE_REFRESH_STEP_MS = 5000;
 
 /** Queries under this key prefix are kept on the device for offline use. */
 const PERSISTED_KEY = 'beaches';
@@ -18,6 +19,19 @@ const PERSISTED_KEY = 'beaches';
 /** The key of one beach's public data. Without `resource`, it matches all of that beach's queries. */
 export function createBeachQueryKey(beachId: string, resource?: string): string[] {
   return resource ? [PERSISTED_KEY, beachId, resource] : [PERSISTED_KEY, beachId];
+}
+
+/**
+ * The server keeps fetching after its deadline, so an incomplete reply is soon requested again. The delay
+ * grows with each reply up to `regularIntervalMs`, since some replies never become complete.
+ */
+export function getRefreshIntervalMs<Reply>(
+  { data, error, dataUpdateCount }: QueryState<Reply>,
+  isIncomplete: (reply: Reply) => boolean,
+  regularIntervalMs = REFRESH_INTERVAL_MS,
+): number {
+  if (!data || error || !isIncomplete(data)) return regularIntervalMs;
+  return Math.min(dataUpdateCount * INCOMPLETE_REFRESH_STEP_MS, regularIntervalMs);
 }
 
 // Compression is what lets the forecasts of 100 saved beaches fit into the bounded storage.

@@ -1,13 +1,12 @@
 import {
   useMutation,
   type UseMutationResult,
-  useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
-import { type BeachQueryOptions, fetchBeachResource } from '@/api/beachQuery';
+import { type BeachQueryOptions, fetchBeachResource, useScreenQuery } from '@/api/beachQuery';
 import { useApi } from '@/api/client';
 import { createBeachQueryKey } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
@@ -26,7 +25,7 @@ export function createTidesQuery(api: AxiosInstance, beachId: string): BeachQuer
 }
 
 export function useTides(beachId: string): UseQueryResult<Tides> {
-  return useQuery(createTidesQuery(useApi(), beachId));
+  return useScreenQuery(createTidesQuery(useApi(), beachId));
 }
 
 /** `mutate(date)` requests that local day alone and fills it in. It fails if the day is still missing. */

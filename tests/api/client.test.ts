@@ -1,3 +1,4 @@
+import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 
 import { type ApiClientOptions, createApiClient } from '@/api/client';
@@ -6,6 +7,10 @@ import { connectionState } from '@/api/connection';
 function createClient(options: Partial<ApiClientOptions> = {}) {
   const client = createApiClient({ baseUrl: 'https://api.seaward.test', ...options });
   return { client, server: new MockAdapter(client) };
+}
+
+function sleep(durationMs: number) {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
 test('the public client sends no token', async () => {
@@ -38,4 +43,20 @@ test.each([
   await client.get('/health').catch(() => {});
 
   expect(connectionState.isServerReachable).toBe(expected);
+});
+
+test('a timeout does not count as offline when another request was answered meanwhile', async () => {
+  jest.useFakeTimers();
+  const { client, server } = createClient();
+  server.onGet('/slow').reply(async (config) => {
+    await sleep(15_000);
+    throw new AxiosError('timeout', AxiosError.ECONNABORTED, config as InternalAxiosRequestConfig);
+  });
+  server.onGet('/fast').reply(() => sleep(1000).then(() => [200]));
+
+  const requests = Promise.allSettled([client.get('/slow'), client.get('/fast')]);
+  await jest.advanceTimersByTimeAsync(15_000);
+  await requests;
+
+  expect(connectionState.isServerReachable).toBe(true);
 });

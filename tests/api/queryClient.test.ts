@@ -1,6 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { QueryState } from '@tanstack/react-query';
 
-import { createBeachQueryKey, createQueryClient } from '@/api/queryClient';
+import {
+  createBeachQueryKey,
+  createQueryClient,
+  getRefreshIntervalMs,
+  REFRESH_INTERVAL_MS,
+} from '@/api/queryClient';
 
 const queryKey = createBeachQueryKey('hi244505', 'conditions');
 
@@ -32,4 +38,15 @@ test('a corrupt entry is fetched again', async () => {
   await AsyncStorage.setItem(storageKey!, 'not compressed');
 
   expect(await fetchAfterRestart('live', 'new reply')).toBe('new reply');
+});
+
+test.each([
+  ['the first incomplete reply', { dataUpdateCount: 1 }, 5000],
+  ['the fourth incomplete reply', { dataUpdateCount: 4 }, 20_000],
+  ['a reply that never completes', { dataUpdateCount: 1000 }, REFRESH_INTERVAL_MS],
+  ['a failed request', { dataUpdateCount: 1, error: new Error('offline') }, REFRESH_INTERVAL_MS],
+])('refresh interval after %s', (_, state, expectedMs) => {
+  expect(getRefreshIntervalMs({ data: 'reply', ...state } as QueryState<string>, () => true)).toBe(
+    expectedMs,
+  );
 });

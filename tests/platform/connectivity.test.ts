@@ -1,8 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import { nativeConnectivity } from '@/platform/connectivity';
 
-jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), addEventListener: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener: jest.fn(),
+  refresh: jest.fn(),
+}));
 
 test.each([
   [true, true],
@@ -21,4 +26,12 @@ test('the third-party reachability probe is off', () => {
   nativeConnectivity.subscribe(jest.fn());
 
   expect(jest.mocked(NetInfo.configure).mock.lastCall![0].reachabilityShouldRun!()).toBe(false);
+});
+
+test('the state is read again on return to the foreground', () => {
+  nativeConnectivity.subscribe(jest.fn());
+
+  jest.mocked(AppState.addEventListener).mock.lastCall![1]('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
 });
