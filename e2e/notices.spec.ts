@@ -1,8 +1,9 @@
+import { JONES_BEACH_ID, OAK_STREET_BEACH_ID } from './support/beaches';
 import { expect, setAirplaneMode, test } from './support/fixtures';
 import { expectAccessible } from './support/screenshots';
 
-const BEACH_URL = '/beaches/ny556753';
-const CONTROLS_URL = '/dev/providers/beaches/ny556753';
+const BEACH_URL = `/beaches/${JONES_BEACH_ID}`;
+const CONTROLS_URL = `/dev/providers/beaches/${JONES_BEACH_ID}`;
 
 test('acceptance 11: an active weather alert shows its text above the readings cards', async ({
   page,
@@ -68,7 +69,7 @@ test('in airplane mode an ended alert is gone and no all-clear replaces it', asy
 });
 
 test('marine life lists regional species with credited photos', async ({ page }) => {
-  await page.goto('/beaches/il296528');
+  await page.goto(`/beaches/${OAK_STREET_BEACH_ID}`);
 
   await page.getByRole('button', { name: 'See all marine life' }).click();
 

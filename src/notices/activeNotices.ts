@@ -8,11 +8,11 @@ export function isOverlapping(notice: AnyNotice, range: TimeRange): boolean {
   return Date.parse(notice.starts) < range.end && !hasEnded(notice, range.start);
 }
 
-function hasEnded(notice: AnyNotice, now: number): boolean {
+export function hasEnded(notice: AnyNotice, now: number): boolean {
   return notice.expires !== null && Date.parse(notice.expires) <= now;
 }
 
-export function isInEffect(notice: AnyNotice, now: number): boolean {
+function isInEffect(notice: AnyNotice, now: number): boolean {
   return Date.parse(notice.starts) <= now && !hasEnded(notice, now);
 }
 

@@ -68,7 +68,11 @@ export function unwrapBulletin(text: string): string {
   });
 }
 
+export function splitParagraphs(text: string): string[] {
+  return unwrapBulletin(text).split(/\n+/);
+}
+
 /** The bulletin without blank lines and bullets, so that a few lines show as much as possible. */
 export function condenseBulletin(text: string): string {
-  return unwrapBulletin(text).replace(/\n+/g, '\n').replace(/^\* /gm, '').trim();
+  return splitParagraphs(text).join('\n').replace(/^\* /gm, '').trim();
 }

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import type { BeachNotices } from '@/notices/types';
+import { advanceTime } from '@/tests/support/interactions';
+import { mockServer, renderApp } from '@/tests/support/renderApp';
+import { JONES_BEACH_ID, OAK_STREET_BEACH_ID } from '@/tests/support/replies';
 
 import { createAlert, createNotices, createRisk, createUv, FAILED_CHECK, OK_CHECK } from './replies';
-import { mockServer, renderApp } from '../support/renderApp';
-import { JONES_BEACH_ID, OAK_STREET_BEACH_ID } from '../support/replies';
 
 const NOTICES_PATH = /\/notices$/;
 
@@ -16,7 +17,7 @@ async function renderNotices(notices: BeachNotices, beachId = JONES_BEACH_ID) {
 
 async function goOfflineForMinutes(minuteCount: number) {
   mockServer.onGet(NOTICES_PATH).networkError();
-  await act(() => jest.advanceTimersByTimeAsync(minuteCount * 60_000));
+  await advanceTime(minuteCount * 60_000);
 }
 
 describe('alerts', () => {
@@ -87,6 +88,17 @@ describe('alerts', () => {
     expect(section.getByText(/Last checked 17 min ago/)).toBeVisible();
   });
 
+  test('an alert stays when the server later has no answer', async () => {
+    const section = await renderNotices(createNotices([createAlert()]));
+    await section.findByText('High Surf Advisory');
+    mockServer.onGet(NOTICES_PATH).reply(200, createNotices([], { alert: FAILED_CHECK }));
+
+    await advanceTime(3 * 60_000);
+
+    expect(section.getByText('High Surf Advisory')).toBeVisible();
+    expect(section.getByText('Couldn’t check for newer alerts')).toBeVisible();
+  });
+
   test('offline, an alert disappears when it ends', async () => {
     const section = await renderNotices(createNotices([createAlert({ expires: '2027-07-17T13:45:00Z' })]));
     await section.findByText('High Surf Advisory');
@@ -132,6 +144,17 @@ describe('rip current risk and UV', () => {
     expect(section.getByText('Swim risk')).toBeVisible();
   });
 
+  test('offline, a risk that has ended does not turn into none issued', async () => {
+    const section = await renderNotices(
+      createNotices([createRisk({ expires: '2027-07-17T13:45:00Z' }), createUv()]),
+    );
+    await section.findByText('“High”');
+
+    await goOfflineForMinutes(5);
+
+    expect(section.getByText('Couldn’t check')).toBeVisible();
+  });
+
   test('yesterday’s UV index is not shown as today’s', async () => {
     const section = await renderNotices(createNotices([createUv({ expires: '2027-07-17T04:00:00Z' })]));
 
@@ -143,7 +166,7 @@ describe('rip current risk and UV', () => {
     const subAreas = [{ name: 'East of the inlet', wording: 'Low', level: 'low' as const }];
     const section = await renderNotices(createNotices([createRisk({ subAreas })]));
 
-    fireEvent.press(await section.findByText('Today, varies by area'));
+    fireEvent.press(await section.findByText('Varies by area'));
 
     expect(await screen.findByText('East of the inlet')).toBeVisible();
     expect(screen.getByText('* High Risk - Currents are likely.')).toBeVisible();

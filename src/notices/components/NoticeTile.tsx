@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { DisplayState } from '@/notices/hooks/useDisplayStates';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
+import { Row } from '@/ui/Row';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
@@ -12,9 +13,14 @@ import { Touchable } from '@/ui/Touchable';
 
 import { type RetryableQuery, RetryButton } from './RetryButton';
 
+/** On a narrower screen each tile takes a whole row, with its value and source on one line. */
+const MIN_TWO_COLUMN_WIDTH = 360;
+
 type NoticeTileProps = { title: string; children: ReactNode; onPress?: () => void };
 
 export function NoticeTile({ title, children, onPress }: NoticeTileProps): ReactNode {
+  const isFullWidth = useWindowDimensions().width < MIN_TWO_COLUMN_WIDTH;
+  const tileStyle = isFullWidth ? styles.fullWidthTile : styles.tile;
   const card = (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -23,12 +29,12 @@ export function NoticeTile({ title, children, onPress }: NoticeTileProps): React
         </Text>
         {onPress && <Icon symbol={icons.chevronRight} size={16} />}
       </View>
-      {children}
+      {isFullWidth ? <Row isSpread>{children}</Row> : children}
     </Card>
   );
-  if (!onPress) return <View style={styles.tile}>{card}</View>;
+  if (!onPress) return <View style={tileStyle}>{card}</View>;
   return (
-    <Touchable style={styles.tile} onPress={onPress}>
+    <Touchable style={tileStyle} onPress={onPress}>
       {card}
     </Touchable>
   );
@@ -41,27 +47,29 @@ export function EmptyTile({ title, state, noneCaption, query }: EmptyTileProps):
   if (state === 'loading') {
     return (
       <NoticeTile title={title}>
-        <View style={styles.skeletons}>
-          <Skeleton height={20} width={80} />
-          <Skeleton height={14} width={56} />
-          <Skeleton height={14} width={100} />
+        <Skeleton height={22} width={104} />
+        <View style={styles.sourceSkeleton}>
+          <Skeleton height={14} width={84} />
         </View>
       </NoticeTile>
     );
   }
-  const isChecked = state === 'current';
-  return (
-    <NoticeTile title={title}>
-      <Text variant="heading" color={isChecked ? 'text' : 'notice'}>
-        {isChecked ? 'None issued' : 'Couldn’t check'}
-      </Text>
-      {isChecked ? (
+  if (state === 'current') {
+    return (
+      <NoticeTile title={title}>
+        <Text variant="heading">None issued</Text>
         <Text variant="caption" color="textSecondary">
           {noneCaption}
         </Text>
-      ) : (
-        <RetryButton subject={title} query={query} />
-      )}
+      </NoticeTile>
+    );
+  }
+  return (
+    <NoticeTile title={title}>
+      <Text variant="heading" color="notice">
+        Couldn’t check
+      </Text>
+      <RetryButton subject={title} query={query} />
     </NoticeTile>
   );
 }
@@ -69,8 +77,9 @@ export function EmptyTile({ title, state, noneCaption, query }: EmptyTileProps):
 const styles = StyleSheet.create({
   // Two tiles share a row while their text fits unwrapped, and stack otherwise.
   tile: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  fullWidthTile: { width: '100%' },
   card: { flexGrow: 1, gap: 2, paddingVertical: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   title: { flexShrink: 1 },
-  skeletons: { gap: 5, paddingVertical: 2 },
+  sourceSkeleton: { paddingVertical: 2 },
 });

@@ -11,7 +11,7 @@ import {
   formatRiskPeriod,
   getDefaultRiskLabel,
   RISK_COLORS,
-  unwrapBulletin,
+  splitParagraphs,
 } from '@/notices/presentation';
 import type { RiskNotice } from '@/notices/types';
 import { useNow } from '@/time/clock';
@@ -52,7 +52,11 @@ export function RiskSheet({ beach }: { beach: Beach }): ReactNode {
           <Text role="heading" variant="label" color="textSecondary">
             In the forecasters’ words
           </Text>
-          <Text selectable>{unwrapBulletin(firstRisk.legend)}</Text>
+          {splitParagraphs(firstRisk.legend).map((paragraph, index) => (
+            <Text key={index} selectable>
+              {paragraph}
+            </Text>
+          ))}
         </Card>
       )}
       <View style={styles.footer}>

@@ -27,25 +27,18 @@ export function RiskTile({ beach, risk, state, query }: RiskTileProps): ReactNod
     return <EmptyTile title={title} state={state} noneCaption="NWS · risk not known" query={query} />;
   }
   const isUpcoming = Date.parse(risk.starts) > now;
-  const period = formatRiskPeriod(risk, now, beach.timeZone);
   const hasLowerSubArea = risk.subAreas.some(({ level }) => level !== risk.severity);
   return (
     <NoticeTile title={risk.label} onPress={() => router.push(`/rip-current/${beach.id}`)}>
-      {isUpcoming ? (
-        <>
-          <Text variant="heading">Not known now</Text>
-          <Text variant="captionStrong" color={RISK_COLORS[risk.severity]}>
-            {period}: “{risk.headline}”
-          </Text>
-        </>
-      ) : (
-        <>
-          <Text variant="heading" color={RISK_COLORS[risk.severity]}>
-            “{risk.headline}”
-          </Text>
-          <Text variant="caption">{hasLowerSubArea ? `${period}, varies by area` : period}</Text>
-        </>
+      <Text variant="heading" color={isUpcoming ? 'text' : RISK_COLORS[risk.severity]}>
+        {isUpcoming ? 'Not known now' : `“${risk.headline}”`}
+      </Text>
+      {isUpcoming && (
+        <Text variant="captionStrong" color={RISK_COLORS[risk.severity]}>
+          {formatRiskPeriod(risk, now, beach.timeZone)}: “{risk.headline}”
+        </Text>
       )}
+      {!isUpcoming && hasLowerSubArea && <Text variant="caption">Varies by area</Text>}
       <Text variant="caption" color="textSecondary">
         NWS · {formatDayAndTime(Date.parse(risk.issued), now, beach.timeZone)}
       </Text>
