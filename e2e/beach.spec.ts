@@ -1,6 +1,13 @@
 import { readFileSync } from 'node:fs';
 
-import { getCard, JONES_BEACH_ID, OAK_STREET_BEACH_ID, openBeach, WAIKIKI_BEACH_ID } from './support/beaches';
+import {
+  crashBeachScreen,
+  getCard,
+  JONES_BEACH_ID,
+  OAK_STREET_BEACH_ID,
+  openBeach,
+  WAIKIKI_BEACH_ID,
+} from './support/beaches';
 import { expect, test } from './support/fixtures';
 import { expectAccessible } from './support/screenshots';
 
@@ -64,6 +71,16 @@ test('dragging across the tide chart reads the height at another time', async ({
   await page.mouse.move(x + width / 2, y + 60, { steps: 8 });
 
   await expect(getCard(page, 'Tide')).toContainText(/ft at 2:[345]0 PM/);
+});
+
+test('Try again recovers from a stored reply that crashes the screen', async ({ page }) => {
+  await crashBeachScreen(page);
+
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByText('Something went wrong')).toBeHidden();
+
+  await openBeach(page, JONES_BEACH_ID);
+  await expect(getCard(page, 'Water')).toContainText('°F');
 });
 
 test('the Beach screen meets WCAG AA', async ({ page }) => {

@@ -35,6 +35,8 @@ export function RootStack(): ReactNode {
     // With glass, the system's own back button is already round and legible over artwork.
     headerLeft: isLiquidGlassAvailable() ? undefined : renderBackButton,
     headerBackVisible: isLiquidGlassAvailable(),
+    // From iOS 26 a swipe anywhere goes back, which would compete with scrubbing charts and sliders.
+    fullScreenGestureEnabled: false,
     ...stackOptions,
   };
   return (

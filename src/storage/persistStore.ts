@@ -27,13 +27,14 @@ function parseStoredText<State>(text: string, format: StoreFormat<State>): State
   return v.parse(format.schema, data);
 }
 
-async function writeText(key: string, text: string): Promise<void> {
+/** The retry calls `getText` again, so that it cannot replace a later write with older text. */
+async function writeText(key: string, getText: () => string): Promise<void> {
   try {
-    await AsyncStorage.setItem(key, text);
+    await AsyncStorage.setItem(key, getText());
   } catch {
     // Storage is probably full. Cached replies can be fetched again; user data cannot.
     await clearCacheStorage();
-    await AsyncStorage.setItem(key, text);
+    await AsyncStorage.setItem(key, getText());
   }
 }
 
@@ -51,11 +52,13 @@ export async function persistStore<State extends object>(
     try {
       Object.assign(state, parseStoredText(storedText, format));
     } catch {
-      await writeText(`${format.key}.unreadable`, storedText);
+      await writeText(`${format.key}.unreadable`, () => storedText);
+      showToast('Couldn’t read the beaches and limits saved on this phone.');
     }
   }
+  const serializeState = (): string => JSON.stringify({ version: format.version, data: snapshot(state) });
   return subscribe(state, () => {
-    writeText(format.key, JSON.stringify({ version: format.version, data: snapshot(state) })).catch(() =>
+    writeText(format.key, serializeState).catch(() =>
       showToast('Couldn’t save your change on this phone. Free up some storage and try again.'),
     );
   });

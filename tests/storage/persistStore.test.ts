@@ -77,3 +77,17 @@ test('full storage drops the cache to keep user data', async () => {
 
   expect(await AsyncStorage.getAllKeys()).toEqual(['store']);
 });
+
+test('a retried write does not undo a later change', async () => {
+  const state = createState();
+  await persistStore(state, FORMAT);
+  jest.mocked(AsyncStorage.setItem).mockImplementationOnce(async () => {
+    state.names.push('Kapalua');
+    throw new Error('database or disk is full');
+  });
+
+  state.names.push('Wailea');
+  await flushWrites();
+
+  expect(await AsyncStorage.getItem('store')).toContain('Kapalua');
+});
