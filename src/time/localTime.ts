@@ -6,27 +6,29 @@ import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 /** Times are epoch milliseconds. A range includes `start` and excludes `end`. */
 export type TimeRange = { start: number; end: number };
 
-type ZoneRule = { offsetMs: number; abbreviation: string };
-
 /** Each zone conversion calls native code on Hermes. US zones change offset only on a whole UTC hour. */
-const zoneRulesByHour = new Map<string, ZoneRule>();
+const offsetsByZoneAndHour = new Map<string, number>();
+const abbreviationsByZoneAndOffset = new Map<string, string>();
 
-function getZoneRule(time: number, timeZone: string): ZoneRule {
-  const key = `${timeZone} ${Math.floor(time / millisecondsInHour)}`;
-  let rule = zoneRulesByHour.get(key);
-  if (!rule) {
-    const [offset, abbreviation = ''] = formatInTimeZone(time, timeZone, 'xxx zzz', { locale: enUS }).split(
-      ' ',
-    );
-    rule = { offsetMs: -Date.parse(`1970-01-01T00:00:00${offset}`), abbreviation };
-    zoneRulesByHour.set(key, rule);
-  }
-  return rule;
+/** Intl has no US English abbreviation for these zones, and gives an offset such as "GMT+10". */
+const FIXED_ABBREVIATIONS: Record<string, string> = {
+  'Pacific/Guam': 'ChST',
+  'Pacific/Saipan': 'ChST',
+  'Pacific/Pago_Pago': 'SST',
+};
+
+function getZoneOffsetMs(time: number, timeZone: string): number {
+  const key = `${timeZone} ${getHourStart(time)}`;
+  const offsetMs =
+    offsetsByZoneAndHour.get(key) ??
+    -Date.parse(`1970-01-01T00:00:00${formatInTimeZone(time, timeZone, 'xxx')}`);
+  offsetsByZoneAndHour.set(key, offsetMs);
+  return offsetMs;
 }
 
 /** A date whose UTC fields read as the wall clock in `timeZone`. */
 function getWallClock(time: number, timeZone: string): Date {
-  return new Date(time + getZoneRule(time, timeZone).offsetMs);
+  return new Date(time + getZoneOffsetMs(time, timeZone));
 }
 
 /** The calendar date in `timeZone`, as yyyy-MM-dd. */
@@ -53,13 +55,19 @@ export function getHourStart(time: number): number {
 }
 
 export function getZoneAbbreviation(time: number, timeZone: string): string {
-  return getZoneRule(time, timeZone).abbreviation;
+  const key = `${timeZone} ${getZoneOffsetMs(time, timeZone)}`;
+  const abbreviation =
+    FIXED_ABBREVIATIONS[timeZone] ??
+    abbreviationsByZoneAndOffset.get(key) ??
+    formatInTimeZone(time, timeZone, 'zzz', { locale: enUS });
+  abbreviationsByZoneAndOffset.set(key, abbreviation);
+  return abbreviation;
 }
 
 /** " HST" when clocks in `timeZone` differ from the phone's at `time`, otherwise "". */
 export function getZoneSuffix(time: number, timeZone: string): string {
-  const { offsetMs, abbreviation } = getZoneRule(time, timeZone);
-  return offsetMs + new Date(time).getTimezoneOffset() * millisecondsInMinute === 0 ? '' : ` ${abbreviation}`;
+  const phoneOffsetMs = -new Date(time).getTimezoneOffset() * millisecondsInMinute;
+  return getZoneOffsetMs(time, timeZone) === phoneOffsetMs ? '' : ` ${getZoneAbbreviation(time, timeZone)}`;
 }
 
 /** "9:41 AM" or "9 PM", without a zone: for axes and lists whose heading names the zone. */
@@ -92,9 +100,10 @@ export function formatDayName(time: number, now: number, timeZone: string): stri
   return formatLocalDate(time, timeZone, dayCount > 0 && dayCount < 7 ? 'EEEE' : 'MMM d');
 }
 
-/** "9:41 AM" today, otherwise "Sun 9:41 AM"; with the zone when the phone is in another. */
+/** "9:41 AM" today, "Sun 9:41 AM" within a week, otherwise "Jul 4 9:41 AM"; with the zone suffix. */
 export function formatDayAndTime(time: number, now: number, timeZone: string): string {
   const clockTime = formatClockTime(time, timeZone);
-  if (countDaysAhead(time, now, timeZone) === 0) return clockTime;
-  return `${formatLocalDate(time, timeZone, 'EEE')} ${clockTime}`;
+  const dayCount = Math.abs(countDaysAhead(time, now, timeZone));
+  if (dayCount === 0) return clockTime;
+  return `${formatLocalDate(time, timeZone, dayCount < 7 ? 'EEE' : 'MMM d')} ${clockTime}`;
 }

@@ -13,7 +13,7 @@ export type Units = {
 export type Measurement = { value: string; unit: string };
 
 export const METERS_PER_FOOT = 0.3048;
-export const KILOMETERS_PER_MILE = 1.609344;
+const KILOMETERS_PER_MILE = 1.609344;
 export const UNKNOWN_TEXT = 'Not known';
 
 function createMeasurement(value: number, fractionDigits: number, unit: string): Measurement {

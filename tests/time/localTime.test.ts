@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 
 import { formatAge, formatCountdown } from '@/time/durations';
-import { formatClockTime, formatDayName, getLocalDate, getLocalHour, parseLocalTime } from '@/time/localTime';
+import {
+  formatClockTime,
+  formatDayAndTime,
+  formatDayName,
+  getLocalDate,
+  getLocalHour,
+  parseLocalTime,
+} from '@/time/localTime';
 import { findNightRanges } from '@/time/sun';
 
 const ZONES = [
@@ -32,6 +39,26 @@ test('a time in the phone’s zone has no abbreviation', () => {
 
 test('a time in another zone has its abbreviation', () => {
   expect(formatClockTime(Date.parse('2027-07-17T16:00:00Z'), 'Pacific/Honolulu')).toBe('6 AM HST');
+});
+
+test('Guam has its own abbreviation instead of an offset', () => {
+  expect(formatClockTime(Date.parse('2027-07-17T20:00:00Z'), 'Pacific/Guam')).toBe('6 AM ChST');
+});
+
+test('the abbreviation follows daylight saving time', () => {
+  const times = ['2027-01-17T12:00:00Z', '2027-07-17T12:00:00Z'].map(Date.parse);
+
+  expect(times.map((time) => formatClockTime(time, 'America/Chicago'))).toEqual(['6 AM CST', '7 AM CDT']);
+});
+
+test.each([
+  ['2027-07-17T08:00:00Z', '4 AM'],
+  ['2027-07-16T08:00:00Z', 'Fri 4 AM'],
+  ['2027-07-10T08:00:00Z', 'Jul 10 4 AM'],
+])('on 17 July, %s reads "%s"', (time, expectedText) => {
+  const now = Date.parse('2027-07-17T13:41:00Z');
+
+  expect(formatDayAndTime(Date.parse(time), now, 'America/New_York')).toBe(expectedText);
 });
 
 test('a beach time that the phone’s zone skips that night is shown unchanged', () => {
