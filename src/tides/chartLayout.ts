@@ -5,6 +5,7 @@ import type { TimeRange } from '@/time/localTime';
 import { getTideState, type TideSegment, type TideTurn } from './tideCurve';
 
 export const PLOT_HEIGHT = 132;
+export const LABEL_WIDTH = 64;
 /** Room above the highest turn for its label, and below the lowest for the fill. */
 const TOP_PADDING = 30;
 const BOTTOM_PADDING = 16;
@@ -14,8 +15,8 @@ const SAMPLE_INTERVAL_MS = 10 * millisecondsInMinute;
 
 export type TideChartLayout = {
   range: TimeRange;
-  /** The turns inside `range`. */
-  turns: TideTurn[];
+  /** The turns whose labels fit inside the chart and beside each other. */
+  labeledTurns: TideTurn[];
   linePath: string;
   areaPath: string;
   getX: (time: number) => number;
@@ -46,9 +47,18 @@ export function createChartLayout(segments: TideSegment[], range: TimeRange, wid
   }
   const curves = runs.filter((points) => points.length > 1);
 
+  const labeledTurns: TideTurn[] = [];
+  let minLabelX = LABEL_WIDTH / 2;
+  for (const { to } of visibleSegments) {
+    const x = getX(to.time);
+    if (x < minLabelX || x > width - LABEL_WIDTH / 2) continue;
+    labeledTurns.push(to);
+    minLabelX = x + LABEL_WIDTH;
+  }
+
   return {
     range,
-    turns: visibleSegments.map(({ to }) => to).filter(({ time }) => time < range.end),
+    labeledTurns,
     linePath: curves.map((points) => `M${points.join('L')}`).join(''),
     areaPath: curves.map((points) => `M${points.join('L')}V${PLOT_HEIGHT}H${points[0]?.[0]}Z`).join(''),
     getX,

@@ -1,10 +1,11 @@
-import { fireEvent, screen, within } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import type { Schemas } from '@/api/types';
 import { saveBeach } from '@/preferences/actions';
 import { getSavedBeachIds, userDataState } from '@/preferences/store';
 import { advanceTime, pressButton } from '@/tests/support/interactions';
-import { mockServer, renderApp } from '@/tests/support/renderApp';
+import { mockServer, NOW, renderApp } from '@/tests/support/renderApp';
 import {
   createConditions,
   createReadings,
@@ -17,15 +18,18 @@ import {
 } from '@/tests/support/replies';
 
 const WAVES_TITLE = 'Offshore waves — not breaking surf';
+const CONDITIONS_PATH = `/beaches/${JONES_BEACH_ID}/conditions`;
+const MINUTE_MS = 60_000;
 
 async function openBeach({
   beachId = JONES_BEACH_ID,
   conditions = createConditions(),
   tides = createTides(),
+  now = NOW,
 } = {}) {
   mockServer.onGet(`/beaches/${beachId}/conditions`).reply(200, conditions);
   mockServer.onGet(`/beaches/${beachId}/tides`).reply(200, tides);
-  const result = await renderApp(`/beaches/${beachId}`);
+  const result = await renderApp(`/beaches/${beachId}`, { now });
   await advanceTime();
   return result;
 }
@@ -95,7 +99,7 @@ describe('readings', () => {
 
   test('Retry fills in a card whose provider failed', async () => {
     await openBeachWithReadings({ water_temp: { ...NO_VALUE, status: 'failed' } });
-    mockServer.onGet(`/beaches/${JONES_BEACH_ID}/conditions`).reply(200, createConditions());
+    mockServer.onGet(CONDITIONS_PATH).reply(200, createConditions());
 
     await pressButton('Retry the water temperature');
 
@@ -104,25 +108,58 @@ describe('readings', () => {
 
   test('a pending value fills in by itself', async () => {
     await openBeachWithReadings({ water_temp: { ...NO_VALUE, status: 'pending' } });
-    mockServer.onGet(`/beaches/${JONES_BEACH_ID}/conditions`).reply(200, createConditions());
+    mockServer.onGet(CONDITIONS_PATH).reply(200, createConditions());
 
     await advanceTime(6000);
 
     expect(getCard('Water')).toHaveTextContent(/72/);
   });
+
+  test('a pending value offers Retry once requests fail', async () => {
+    await openBeachWithReadings({ water_temp: { ...NO_VALUE, status: 'pending' } });
+    mockServer.onGet(CONDITIONS_PATH).networkError();
+
+    await advanceTime(6000);
+
+    expect(getCard('Water')).toHaveTextContent(/Couldn’t load the water temperature/);
+  });
+
+  test('a covered screen requests nothing', async () => {
+    await openBeach();
+    act(() => router.push('/about'));
+    mockServer.resetHistory();
+
+    await advanceTime(10 * MINUTE_MS);
+
+    expect(mockServer.history.get.filter(({ url }) => url === CONDITIONS_PATH)).toEqual([]);
+  });
+
+  test('a screen that is uncovered refreshes its old values', async () => {
+    await openBeach();
+    act(() => router.push('/about'));
+    const readings = createReadings({ water_temp: { value: 65 } });
+    mockServer.onGet(CONDITIONS_PATH).reply(200, createConditions({ readings }));
+    await advanceTime(2 * MINUTE_MS);
+
+    act(() => router.back());
+    await advanceTime();
+
+    expect(getCard('Water')).toHaveTextContent(/65/);
+  });
 });
 
 describe('buoy', () => {
+  const buoy: Schemas['BuoyReport'] = {
+    buoyId: '44065',
+    name: 'New York Harbor Entrance',
+    distanceMi: 18,
+    time: '2027-07-17T13:10:00Z',
+    waterTempC: 20,
+    waveHeightM: 1,
+    source: 'NOAA NDBC',
+  };
+
   test('a report is converted from metric units', async () => {
-    const buoy: Schemas['BuoyReport'] = {
-      buoyId: '44065',
-      name: 'New York Harbor Entrance',
-      distanceMi: 18,
-      time: '2027-07-17T13:10:00Z',
-      waterTempC: 20,
-      waveHeightM: 1,
-      source: 'NOAA NDBC',
-    };
     await openBeach({ conditions: createConditions({ buoy, buoyStatus: 'reported' }) });
 
     expect(getCard('Nearest buoy')).toHaveTextContent(/18\smi.*68\s°F.*3\.3\sft/);
@@ -132,6 +169,24 @@ describe('buoy', () => {
     await openBeach();
 
     expect(screen.getByText('No buoy reported today')).toBeOnTheScreen();
+  });
+
+  async function openBeachAndPassMidnightOffline(conditions: Schemas['Conditions']) {
+    await openBeach({ conditions, now: Date.parse('2027-07-18T03:58:00Z') });
+    mockServer.onGet(CONDITIONS_PATH).networkError();
+    await advanceTime(3 * MINUTE_MS);
+  }
+
+  test('after midnight a cached report is not passed off as today’s', async () => {
+    await openBeachAndPassMidnightOffline(createConditions({ buoy, buoyStatus: 'reported' }));
+
+    expect(getCard('Nearest buoy')).toHaveTextContent(/from before today/);
+  });
+
+  test('after midnight a cached reply does not claim that no buoy reported today', async () => {
+    await openBeachAndPassMidnightOffline(createConditions());
+
+    expect(getCard('Nearest buoy')).toHaveTextContent(/Couldn’t load the buoy reports/);
   });
 
   test('a failed check does not claim that no buoy reported', async () => {

@@ -1,10 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import type { MarineLife, MarineSighting } from '@/marine-life/sightings';
+import { mockServer, renderApp } from '@/tests/support/renderApp';
+import { JONES_BEACH_ID } from '@/tests/support/replies';
 import { openWebPage } from '@/ui/openWebPage';
-
-import { mockServer, renderApp } from '../support/renderApp';
-import { JONES_BEACH_ID } from '../support/replies';
 
 jest.mock('@/ui/openWebPage');
 

@@ -23,7 +23,7 @@ export function PlanningButtons({ beachId }: { beachId: string }): ReactNode {
           <Defs>
             <LinearGradient id={fadeId} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={colors.background} stopOpacity={0} />
-              <Stop offset="0.6" stopColor={colors.background} stopOpacity={0.96} />
+              <Stop offset="0.45" stopColor={colors.background} />
             </LinearGradient>
           </Defs>
           <Rect width="100%" height="100%" fill={`url(#${fadeId})`} />

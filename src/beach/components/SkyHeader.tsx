@@ -34,10 +34,11 @@ export function SkyHeader({ beach, topInset }: { beach: Beach; topInset: number 
   const glowId = useId();
   const phase = getSkyPhase(now, beach);
   const [topColor, horizonColor] = getSkyGradient(phase, isDarkScheme);
+  const glowColor = phase === 'day' ? '#DFF4FF' : '#FFD9A0';
   const sunYPercent = 85 - Math.max(getSunAltitudeDeg(now, beach), 0) * 0.6;
 
   return (
-    <View style={{ paddingTop: topInset, backgroundColor: topColor }}>
+    <View style={{ backgroundColor: topColor }}>
       <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id={skyId} x1="0" y1="0" x2="0" y2="1">
@@ -45,8 +46,8 @@ export function SkyHeader({ beach, topInset }: { beach: Beach; topInset: number 
             <Stop offset="1" stopColor={horizonColor} />
           </LinearGradient>
           <RadialGradient id={glowId}>
-            <Stop offset="0" stopColor={phase === 'day' ? '#DFF4FF' : '#FFD9A0'} stopOpacity={0.34} />
-            <Stop offset="1" stopColor={phase === 'day' ? '#DFF4FF' : '#FFD9A0'} stopOpacity={0} />
+            <Stop offset="0" stopColor={glowColor} stopOpacity={0.34} />
+            <Stop offset="1" stopColor={glowColor} stopOpacity={0} />
           </RadialGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${skyId})`} />
@@ -58,7 +59,8 @@ export function SkyHeader({ beach, topInset }: { beach: Beach; topInset: number 
           <Circle cx="96%" cy={`${sunYPercent}%`} r={120} fill={`url(#${glowId})`} />
         )}
       </Svg>
-      <View style={styles.titles}>
+      {/* On phones the sky's percentage height excludes its parent's padding, so the inset is a margin. */}
+      <View style={[styles.titles, { marginTop: topInset }]}>
         <Text
           role="heading"
           variant={beach.name.length > MAX_LARGE_NAME_LENGTH ? 'value' : 'title'}

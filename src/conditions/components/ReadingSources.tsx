@@ -42,6 +42,8 @@ export function ReadingSources({ metrics, subject, query }: ReadingSourcesProps)
   );
   const hasStatus = (status: Reading['status']): boolean =>
     readings.some((reading) => reading.status === status);
+  // A pending value cannot arrive while requests fail.
+  const hasFailed = hasStatus('failed') || (hasStatus('pending') && query.isError);
 
   function listMetrics(source: string): string {
     const sourceReadings = knownReadings.filter((reading) => reading.source === source);
@@ -57,10 +59,10 @@ export function ReadingSources({ metrics, subject, query }: ReadingSourcesProps)
           subject={firstReadingPerSource.length > 1 ? listMetrics(reading.source) : undefined}
         />
       ))}
-      {hasStatus('failed') && (
+      {hasFailed && (
         <InlineFailure subject={knownReadings.length > 0 ? `all of ${subject}` : subject} query={query} />
       )}
-      {knownReadings.length === 0 && !hasStatus('failed') && (
+      {knownReadings.length === 0 && !hasFailed && (
         <Text variant="caption" color="textSecondary">
           {hasStatus('pending')
             ? 'Still checking. This fills in by itself.'

@@ -28,7 +28,11 @@ export function WaterCard({ beach }: { beach: Beach }): ReactNode {
       {({ readings }) => (
         <>
           <MeasuredValue measurement={measureTemperature(getReadingValue(readings, 'water_temp'), units)} />
-          {notes.length > 0 && <Text color="textSecondary">{notes.join(' ')}</Text>}
+          {notes.length > 0 && (
+            <Text variant="caption" color="textSecondary">
+              {notes.join(' ')}
+            </Text>
+          )}
           <ReadingSources metrics={['water_temp']} subject={SUBJECT} query={query} />
         </>
       )}

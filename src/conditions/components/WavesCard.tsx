@@ -17,6 +17,7 @@ import { ReadingSources } from './ReadingSources';
 import { WaveTrend } from './WaveTrend';
 
 const SUBJECT = 'the waves';
+const METRICS: Reading['metric'][] = ['wave_height', 'wave_period', 'swell_dir'];
 
 function describePeriodAndDirection(readings: Reading[]): string {
   const period = getReadingValue(readings, 'wave_period');
@@ -25,7 +26,9 @@ function describePeriodAndDirection(readings: Reading[]): string {
   const directionSubject = findReading(readings, 'swell_dir')?.directionType === 'swell' ? 'swell' : 'waves';
   return [
     period === null ? 'Period not known' : `${Math.round(period)} s period`,
-    direction === null ? 'direction not known' : `${directionSubject} from ${formatCompassPoint(direction)}`,
+    direction === null
+      ? 'direction not known'
+      : `${directionSubject} from\u00A0${formatCompassPoint(direction)}`,
   ].join(' · ');
 }
 
@@ -40,15 +43,15 @@ export function WavesCard({ beach }: { beach: Beach }): ReactNode {
             <MeasuredValue measurement={measureHeight(getReadingValue(readings, 'wave_height'), units)} />
             <WaveTrend beachId={beach.id} />
           </Row>
-          <Text>{describePeriodAndDirection(readings)}</Text>
-          <Text variant="caption" color="textSecondary">
-            Describes open water. Sheltered beaches can differ.
-          </Text>
-          <ReadingSources
-            metrics={['wave_height', 'wave_period', 'swell_dir']}
-            subject={SUBJECT}
-            query={query}
-          />
+          {METRICS.some((metric) => getReadingValue(readings, metric) !== null) && (
+            <>
+              <Text>{describePeriodAndDirection(readings)}</Text>
+              <Text variant="caption" color="textSecondary">
+                Describes open water. Sheltered beaches can differ.
+              </Text>
+            </>
+          )}
+          <ReadingSources metrics={METRICS} subject={SUBJECT} query={query} />
         </>
       )}
     </ReadingCard>

@@ -40,7 +40,7 @@ export function WeatherCard({ beach }: { beach: Beach }): ReactNode {
                 measurement={measureTemperature(getReadingValue(readings, 'air_temp'), units)}
               />
             </LabeledValue>
-            <LabeledValue label="Rain chance">
+            <LabeledValue label="Rain">
               <MeasuredValue
                 size="value"
                 measurement={measurePercentage(getReadingValue(readings, 'rain_chance'))}

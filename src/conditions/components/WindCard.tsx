@@ -26,7 +26,7 @@ function describeGustAndDirection(readings: Reading[], units: Units): string {
   if (gust === null && direction === null) return 'Gusts and direction not known';
   return [
     gust === null ? 'Gusts not known' : `Gusts ${formatMeasurement(gust)}`,
-    direction === null ? 'direction not known' : `from ${formatCompassPoint(direction)}`,
+    direction === null ? 'direction not known' : `from\u00A0${formatCompassPoint(direction)}`,
   ].join(' · ');
 }
 

@@ -27,7 +27,6 @@ import { SpeciesPicture } from './SpeciesPicture';
 const MARINE_LIFE_ICON: IconSymbol = { ios: 'fish', android: 'scuba_diving' };
 const PREVIEW_COUNT = 3;
 const PICTURE_SIZE = 74;
-const LOADED_CONTENT_HEIGHT = 324;
 
 export function MarineLifeCard({ beach }: { beach: Beach }): ReactNode {
   const query = useMarineLife(beach.id);
@@ -43,18 +42,32 @@ export function MarineLifeCard({ beach }: { beach: Beach }): ReactNode {
       <CardHeader icon={MARINE_LIFE_ICON} title="Marine life" accessory={query.data && seeAllButton} />
       {query.data && <MarineLifePreview marineLife={query.data} timeZone={beach.timeZone} />}
       {!query.data && query.isFetched && <InlineFailure subject="marine life" query={query} />}
-      {!query.data && !query.isFetched && <Skeleton height={LOADED_CONTENT_HEIGHT} />}
+      {!query.data && !query.isFetched && <MarineLifeSkeleton />}
     </Card>
   );
 }
 
-function MarineLifePreview({
-  marineLife,
-  timeZone,
-}: {
-  marineLife: MarineLife;
-  timeZone: string;
-}): ReactNode {
+function MarineLifeSkeleton(): ReactNode {
+  return (
+    <>
+      <Skeleton height={22} width="70%" />
+      {Array.from({ length: PREVIEW_COUNT }, (_, index) => (
+        <View key={index} style={styles.sighting}>
+          <Skeleton height={PICTURE_SIZE} width={PICTURE_SIZE} />
+          <View style={[styles.text, styles.skeletonLines]}>
+            <Skeleton height={16} width="70%" />
+            <Skeleton height={14} width="40%" />
+          </View>
+        </View>
+      ))}
+      <Skeleton height={24} width="60%" />
+    </>
+  );
+}
+
+type MarineLifePreviewProps = { marineLife: MarineLife; timeZone: string };
+
+function MarineLifePreview({ marineLife, timeZone }: MarineLifePreviewProps): ReactNode {
   const period = formatReportPeriod(marineLife, useNow(), timeZone);
   const speciesCount = marineLife.thisMonth.length;
   const sightings = speciesCount > 0 ? marineLife.thisMonth : (marineLife.pastYears ?? []);
@@ -86,4 +99,5 @@ function MarineLifePreview({
 const styles = StyleSheet.create({
   sighting: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.xs },
   text: { flex: 1 },
+  skeletonLines: { gap: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Beach } from '@/catalog/beaches';
 import { useMarineLife } from '@/marine-life/hooks/useMarineLife';
@@ -6,6 +7,7 @@ import { ScreenHeader } from '@/navigation/HeaderTitle';
 import { ScreenFailure } from '@/readings/LoadFailure';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
+import { spacing } from '@/ui/theme';
 
 import { SightingList } from './SightingList';
 import { SightingRowSkeleton } from './SightingRow';
@@ -23,7 +25,10 @@ export function MarineLifeScreen({ beach }: { beach: Beach }): ReactNode {
             <ScreenFailure subject="marine life" query={query} />
           ) : (
             <>
-              <Skeleton height={28} width="60%" />
+              <View style={styles.headerSkeleton}>
+                <Skeleton height={26} width="60%" />
+                <Skeleton height={18} width="50%" />
+              </View>
               <SightingRowSkeleton />
               <SightingRowSkeleton />
               <SightingRowSkeleton />
@@ -34,3 +39,5 @@ export function MarineLifeScreen({ beach }: { beach: Beach }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ headerSkeleton: { gap: spacing.sm, paddingHorizontal: spacing.xs } });

@@ -14,14 +14,15 @@ import { formatMeasurement, measureDistance } from '@/units/measurements';
 export function MarineLifeSource({ marineLife }: { marineLife: MarineLife }): ReactNode {
   const now = useNow();
   const searchRadius = formatMeasurement(measureDistance(marineLife.radiusMi, useUnits()));
+  const age = formatAge(Date.parse(marineLife.fetchedAt), now).replaceAll(' ', '\u00A0');
   return (
     <Row>
       <Text variant="caption" color="textSecondary" style={styles.text}>
-        {marineLife.source}, within {searchRadius} · {formatAge(Date.parse(marineLife.fetchedAt), now)}
+        {marineLife.source}, within {searchRadius} · {age}
       </Text>
       <Badge label="Observed" tone="accent" />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 } });
+const styles = StyleSheet.create({ text: { flex: 1, minWidth: '55%' } });

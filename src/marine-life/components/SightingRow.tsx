@@ -29,9 +29,9 @@ export function SightingRow({ sighting }: { sighting: MarineSighting }): ReactNo
       onPress={() => openWebPage(sighting.sourceUrl)}
     >
       <Card>
-        <View style={styles.summary}>
+        <View style={styles.row}>
           <SpeciesPicture sighting={sighting} size={PICTURE_SIZE} />
-          <View style={styles.names}>
+          <View style={styles.text}>
             <Text variant="heading" style={sighting.commonName === null && styles.scientificName}>
               {getDisplayName(sighting)}
             </Text>
@@ -44,11 +44,13 @@ export function SightingRow({ sighting }: { sighting: MarineSighting }): ReactNo
               {formatReportCount(sighting.count)}
             </Text>
           </View>
+        </View>
+        <View style={styles.row}>
+          <Text variant="caption" color="textSecondary" style={styles.text}>
+            {credit === null ? 'No openly licensed photo' : `Photo: ${credit}`}
+          </Text>
           <Icon symbol={icons.externalLink} size={16} />
         </View>
-        <Text variant="caption" color="textSecondary">
-          {credit === null ? 'No openly licensed photo' : `Photo: ${credit}`}
-        </Text>
       </Card>
     </Touchable>
   );
@@ -57,21 +59,24 @@ export function SightingRow({ sighting }: { sighting: MarineSighting }): ReactNo
 export function SightingRowSkeleton(): ReactNode {
   return (
     <Card>
-      <View style={styles.summary}>
+      <View style={styles.row}>
         <Skeleton width={PICTURE_SIZE} height={PICTURE_SIZE} />
-        <View style={[styles.names, styles.skeletonLines]}>
+        <View style={[styles.text, styles.skeletonLines]}>
           <Skeleton height={18} width="80%" />
           <Skeleton height={14} width="60%" />
         </View>
       </View>
-      <Skeleton height={18} width="70%" />
+      <View style={styles.skeletonLines}>
+        <Skeleton height={14} width="90%" />
+        <Skeleton height={14} width="40%" />
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  names: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
   scientificName: { fontStyle: 'italic' },
   count: { marginTop: spacing.xs },
   skeletonLines: { gap: spacing.sm },

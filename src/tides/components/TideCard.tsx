@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import type { Beach } from '@/catalog/beaches';
@@ -7,11 +7,12 @@ import { useUnits } from '@/preferences/store';
 import { InlineFailure } from '@/readings/LoadFailure';
 import { MeasuredValue } from '@/readings/MeasuredValue';
 import { Provenance } from '@/readings/Provenance';
+import { PLOT_HEIGHT } from '@/tides/chartLayout';
 import { useTides } from '@/tides/queries';
 import { getTideState, listTideSegments, type TideSegment } from '@/tides/tideCurve';
 import { describeTurn } from '@/tides/tideText';
 import { useNow } from '@/time/clock';
-import { formatDayAndTime, getZoneSuffix } from '@/time/localTime';
+import { formatDayAndTime } from '@/time/localTime';
 import { Card, CardHeader } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
@@ -23,7 +24,7 @@ import { formatMeasurement, measureDistance } from '@/units/measurements';
 
 import { TideChart } from './TideChart';
 
-const CONTENT_HEIGHT = 290;
+const CONTENT_HEIGHT = 304;
 
 /** Renders nothing on the Great Lakes, and one line where no station is close enough. */
 export function TideCard({ beach }: { beach: Beach }): ReactNode {
@@ -48,7 +49,7 @@ function OceanTideCard({ beach }: { beach: Beach }): ReactNode {
   return (
     <Card role="group" aria-label="Tide">
       <CardHeader icon={icons.tide} title="Tide" />
-      {query.isPending && <Skeleton height={CONTENT_HEIGHT} />}
+      {query.isPending && <TideSkeleton />}
       {isKnown && <TideDetails beach={beach} station={station} segments={segments} />}
       {!isKnown && !query.isPending && (
         <>
@@ -57,6 +58,18 @@ function OceanTideCard({ beach }: { beach: Beach }): ReactNode {
         </>
       )}
     </Card>
+  );
+}
+
+function TideSkeleton(): ReactNode {
+  return (
+    <View role="progressbar" aria-label="Loading" style={styles.skeleton}>
+      <Skeleton height={30} width="35%" />
+      <Skeleton height={PLOT_HEIGHT} />
+      <Skeleton height={16} />
+      <Skeleton height={16} />
+      <Skeleton height={16} width="70%" />
+    </View>
   );
 }
 
@@ -70,7 +83,6 @@ function TideDetails({ beach, station, segments }: TideDetailsProps): ReactNode 
     .filter(({ time }) => time > now)
     .slice(0, 2);
   const distance = formatMeasurement(measureDistance(station.distanceMi, units));
-  const zoneSuffix = getZoneSuffix(now, beach.timeZone);
   return (
     <>
       <TideChart beach={beach} segments={segments} />
@@ -83,7 +95,7 @@ function TideDetails({ beach, station, segments }: TideDetailsProps): ReactNode 
       {station.fetchedAt && (
         <Provenance
           kind="predicted"
-          source={`${station.source}, ${station.name}, ${distance} away · above ${station.datum}${zoneSuffix && ` · times in${zoneSuffix}`}`}
+          source={`${station.source}, ${station.name}, ${distance} away · above ${station.datum}`}
           observedAt={station.fetchedAt}
         />
       )}
@@ -91,4 +103,7 @@ function TideDetails({ beach, station, segments }: TideDetailsProps): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  skeleton: { height: CONTENT_HEIGHT, justifyContent: 'space-between', paddingVertical: spacing.xs },
+});

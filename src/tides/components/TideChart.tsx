@@ -12,7 +12,6 @@ import { describeNextTurn, describeTideAt, getDirectionLabel } from '@/tides/tid
 import { useNow } from '@/time/clock';
 import { getHourStart } from '@/time/localTime';
 import { playSelectionHaptic } from '@/ui/haptics';
-import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing, useColors } from '@/ui/theme';
 import { useLayoutWidth } from '@/ui/useLayoutWidth';
@@ -68,12 +67,12 @@ function TideScrubber({ beach, segments, layout, width, children }: TideScrubber
 
   return (
     <>
-      <Row isSpread style={styles.summary}>
+      <View style={styles.summary}>
         <Text variant="value">{getDirectionLabel(state)}</Text>
         <Text style={styles.detail}>
           {scrubbedTime === null && state ? describeNextTurn(state, now, units) : reading}
         </Text>
-      </Row>
+      </View>
       <GestureDetector gesture={scrubGesture} touchAction="pan-y">
         <View
           accessible
@@ -119,8 +118,15 @@ function TideScrubber({ beach, segments, layout, width, children }: TideScrubber
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: spacing.sm, marginHorizontal: -spacing.lg },
-  summary: { paddingHorizontal: spacing.lg, alignItems: 'baseline' },
-  detail: { flexShrink: 1 },
+  chart: { gap: spacing.xs, marginHorizontal: -spacing.lg },
+  // There is room for two lines of detail, so that the chart stays under the finger as the text changes.
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 40,
+    paddingHorizontal: spacing.lg,
+  },
+  detail: { flex: 1, textAlign: 'right' },
   plot: { height: PLOT_HEIGHT + TIME_LABEL_HEIGHT },
 });

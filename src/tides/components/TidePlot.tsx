@@ -4,14 +4,13 @@ import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-nativ
 
 import type { Beach } from '@/catalog/beaches';
 import { useUnits } from '@/preferences/store';
-import { PLOT_HEIGHT, type TideChartLayout } from '@/tides/chartLayout';
+import { LABEL_WIDTH, PLOT_HEIGHT, type TideChartLayout } from '@/tides/chartLayout';
 import { formatClockLabel } from '@/time/localTime';
 import { findNightRanges } from '@/time/sun';
 import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { measureHeight } from '@/units/measurements';
 
-const LABEL_WIDTH = 64;
 const HEIGHT_LABEL_OFFSET = 26;
 
 type TidePlotProps = { beach: Beach; layout: TideChartLayout; width: number };
@@ -21,10 +20,7 @@ export function TidePlot({ beach, layout, width }: TidePlotProps): ReactNode {
   const colors = useColors();
   const units = useUnits();
   const gradientId = useId();
-  const { range, turns, linePath, areaPath, getX, getY } = layout;
-  const labeledTurns = turns.filter(
-    ({ time }) => getX(time) > LABEL_WIDTH / 2 && getX(time) < width - LABEL_WIDTH / 2,
-  );
+  const { range, labeledTurns, linePath, areaPath, getX, getY } = layout;
 
   return (
     <>
