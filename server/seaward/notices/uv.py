@@ -1,6 +1,7 @@
 from datetime import datetime, time, timedelta
 
 from seaward.catalog import Beach
+from seaward.errors import RateLimitedError
 from seaward.notices.checks import FAILED_CHECK, build_check
 from seaward.notices.schemas import NoticeCheck, UvCategory, UvNotice
 from seaward.providers.client import ProviderClient
@@ -22,7 +23,7 @@ async def check_uv_index(client: ProviderClient, beach: Beach) -> tuple[list[UvN
         result = await client.fetch(build_town_request(client.settings, beach, today))
         if result.value is None:
             result = await client.fetch(build_position_request(client.settings, beach, today))
-    except ProviderError:
+    except (ProviderError, RateLimitedError):  # A spent UV budget must not withhold the alerts.
         return [], FAILED_CHECK
     check = build_check(result, is_complete=True)
     if result.value is None or result.value.local_date != today:

@@ -112,7 +112,9 @@ def _parse_segment(segment: str, office_name: str | None) -> ZoneForecast:
         risk, risk_text = _parse_outlook_risk(body) if is_outlook else _parse_risk_field(body)
         if local_range:
             periods.append(ForecastPeriod(local_range, f"{label}...\n{risk_text}", risk))
-        if not is_outlook and RISK_MENTION.search(body) and not (risk and local_range):
+        # Outlook prose can wrap before the words "rip current risk", so only a field counts there.
+        states_risk = (RISK_FIELD if is_outlook else RISK_MENTION).search(body)
+        if states_risk and not (risk and local_range):
             has_unreadable_risk = True
     return ZoneForecast(office_name, periods, legend.strip(), has_unreadable_risk)
 

@@ -3,6 +3,8 @@ import asyncio
 import pytest
 
 from seaward.notices import service
+from seaward.providers.epa_uv import EPA
+from seaward.providers.gateway import ProviderGateway
 from tests.notices.builders import BEACH_ID, FAILURES
 
 NOTICES_PATH = f"/beaches/{BEACH_ID}/notices"
@@ -55,6 +57,12 @@ async def test_listed_product_that_fails_to_load_is_not_none_issued(providers, c
 async def test_alerts_are_served_while_the_uv_provider_hangs(providers, client, monkeypatch):
     monkeypatch.setattr(service, "UV_TIMEOUT_SECONDS", 0.01)
     providers.overrides["/efservice"] = lambda _: asyncio.Event().wait()
+
+    assert await get_statuses(client) == {"alert": "ok", "ripCurrent": "ok", "uv": "failed"}
+
+
+async def test_alerts_are_served_to_a_client_that_spent_its_uv_budget(client, monkeypatch):
+    monkeypatch.setattr(ProviderGateway, "is_client_limited", lambda _, provider, __: provider is EPA)
 
     assert await get_statuses(client) == {"alert": "ok", "ripCurrent": "ok", "uv": "failed"}
 

@@ -33,6 +33,10 @@ def test_segment_is_selected_by_zone():
     assert list_levels(parse_zone_forecast(SAMPLE_PRODUCT, "NYZ080")) == ["low"]
 
 
+def test_risk_field_below_a_heading_with_prose_is_unreadable_not_absent():
+    assert parse_body(".TODAY...Sunny.\nRip Current Risk*...High.").has_unreadable_risk
+
+
 def test_unlisted_zone_has_no_forecast():
     assert parse_zone_forecast(SAMPLE_PRODUCT, "NYZ081") is None
 
