@@ -12,7 +12,7 @@ from dev.clock import OffsetClock
 from dev.mailbox import Mailbox, MailboxMessage
 from dev.providers.controls import clear_caches_afterwards
 from seaward.accounts.models import RateLimitCounter
-from seaward.accounts.sign_in import CLIENT_RATE_LIMIT, EMAIL_RATE_LIMIT
+from seaward.accounts.sign_in import CLIENT_RATE_LIMIT, EMAIL_AND_CLIENT_RATE_LIMITS, EMAIL_RATE_LIMIT
 from seaward.dependencies import SessionDep
 from seaward.schemas import ApiModel
 
@@ -61,7 +61,7 @@ def create_dev_router(clock: OffsetClock, mailbox: Mailbox) -> APIRouter:
 
     @router.delete("/rate-limits", status_code=204)
     async def reset_rate_limits(session: SessionDep) -> None:
-        names = [CLIENT_RATE_LIMIT.name, EMAIL_RATE_LIMIT.name]
+        names = [limit.name for limit in (CLIENT_RATE_LIMIT, EMAIL_RATE_LIMIT, *EMAIL_AND_CLIENT_RATE_LIMITS)]
         await session.exec(delete(RateLimitCounter).where(col(RateLimitCounter.name).in_(names)))
         await session.commit()
 

@@ -1,5 +1,8 @@
 import { isAxiosError } from 'axios';
+import { secondsToMilliseconds } from 'date-fns';
 import { isValiError } from 'valibot';
+
+import { formatCountdown } from '@/time/durations';
 
 /** The `code` of the server's error reply, if there is one. */
 export function getErrorCode(error: unknown): string | undefined {
@@ -9,14 +12,15 @@ export function getErrorCode(error: unknown): string | undefined {
 /** The wait that a 429 reply asks for: "in 12 min", or "later" when it names none. */
 export function formatRetryDelay(error: unknown): string {
   const seconds = isAxiosError(error) ? Number(error.response?.headers['retry-after']) : NaN;
-  return seconds > 0 ? `in ${Math.ceil(seconds / 60)} min` : 'later';
+  return seconds > 0 ? formatCountdown(secondsToMilliseconds(seconds), 0) : 'later';
 }
 
 /** The user's message for invalid input or a failed request. `messagesByCode` covers the server's refusals. */
 export function describeError(error: unknown, messagesByCode: Record<string, string> = {}): string {
   if (isValiError(error)) return error.message;
-  if (isAxiosError(error) && !error.response)
+  if (isAxiosError(error) && !error.response) {
     return 'Couldn’t reach Seaward. Check your connection and try again.';
+  }
   return (
     messagesByCode[getErrorCode(error) ?? ''] ?? 'Something went wrong on our side. Try again in a moment.'
   );

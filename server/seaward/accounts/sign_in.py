@@ -19,8 +19,14 @@ from seaward.services import Services
 
 CODE_LIFETIME_MINUTES = 10
 MAX_FAILED_ATTEMPTS = 5
-EMAIL_RATE_LIMIT = RateLimit("sign_in_email", max_request_count=5, window=timedelta(minutes=15))
 CLIENT_RATE_LIMIT = RateLimit("sign_in_client", max_request_count=30, window=timedelta(minutes=15))
+# With MAX_FAILED_ATTEMPTS, this allows 300 guesses a day at one address, from all clients together.
+EMAIL_RATE_LIMIT = RateLimit("sign_in_email", max_request_count=60, window=timedelta(days=1))
+# One client's share of EMAIL_RATE_LIMIT, so that a stranger cannot lock the address's owner out.
+EMAIL_AND_CLIENT_RATE_LIMITS = (
+    RateLimit("sign_in_email_client_daily", max_request_count=15, window=timedelta(days=1)),
+    RateLimit("sign_in_email_client", max_request_count=5, window=timedelta(minutes=15)),
+)
 
 MAIL_SUBJECT = "Your Seaward sign-in code"
 MAIL_BODY = """\
@@ -43,6 +49,8 @@ async def send_code(
     now = services.clock()
     await enforce_rate_limit(session, secret, CLIENT_RATE_LIMIT, client_key, now)
     await enforce_rate_limit(session, secret, EMAIL_RATE_LIMIT, email, now)
+    for limit in EMAIL_AND_CLIENT_RATE_LIMITS:
+        await enforce_rate_limit(session, secret, limit, f"{email} {client_key}", now)
 
     request_id = uuid4()
     code = str(secrets.randbelow(10**CODE_DIGIT_COUNT)).zfill(CODE_DIGIT_COUNT)
