@@ -23,6 +23,7 @@ from seaward.errors import add_error_handlers, describe_errors
 from seaward.events import open_event_hub
 from seaward.mail import SmtpMailSender
 from seaward.marine_life.router import router as marine_life_router
+from seaward.members.router import router as members_router
 from seaward.middleware import BodySizeLimitMiddleware, PrivateByDefaultMiddleware
 from seaward.morning_alerts.job import AlertJob
 from seaward.morning_alerts.prefetch import PREFETCH_INTERVAL_MINUTES, prefetch_upcoming_alerts
@@ -50,6 +51,7 @@ ROUTERS = [
     notices_router,
     marine_life_router,
     accounts_router,
+    members_router,
     preferences_router,
     visibility_router,
     morning_alerts_router,

@@ -1,15 +1,8 @@
 from fastapi import APIRouter, Request
 
-from seaward.accounts import members, sessions, sign_in
+from seaward.accounts import sessions, sign_in
 from seaward.accounts.dependencies import LockedMemberDep, MemberSessionDep
-from seaward.accounts.schemas import (
-    AuthSession,
-    CodeRequest,
-    CodeVerification,
-    IssuedCode,
-    MemberProfile,
-    MemberUpdate,
-)
+from seaward.accounts.schemas import AuthSession, CodeRequest, CodeVerification, IssuedCode
 from seaward.client_address import get_client_key
 from seaward.dependencies import ClockDep, ServicesDep, SessionDep, SettingsDep
 from seaward.errors import describe_errors
@@ -53,20 +46,3 @@ async def refresh_token(
 async def sign_out(member_session: MemberSessionDep, session: SessionDep) -> None:
     """Revoke every token of this session. The member's other devices stay signed in."""
     await sessions.revoke_session(session, member_session.id)
-
-
-@router.get("/me", responses=describe_errors(401))
-async def get_member(member: LockedMemberDep) -> MemberProfile:
-    return MemberProfile.model_validate(member, from_attributes=True)
-
-
-@router.patch("/me", responses=describe_errors(401))
-async def update_member(body: MemberUpdate, member: LockedMemberDep, session: SessionDep) -> MemberProfile:
-    await members.set_first_name(session, member, body.first_name)
-    return MemberProfile.model_validate(member, from_attributes=True)
-
-
-@router.delete("/me", status_code=204, responses=describe_errors(401))
-async def delete_member(member: LockedMemberDep, session: SessionDep) -> None:
-    """Delete the account with all its data, and revoke all its sessions."""
-    await members.delete_account(session, member)

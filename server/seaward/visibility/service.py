@@ -105,7 +105,8 @@ async def create_report(
         expires_at=get_next_midnight(now, beach.zone),
     )
     session.add(row)
-    await commit_beach_change(session, beach.id)
+    await publish_beach_change(session, beach.id)
+    await session.commit()
     return build_report(row, member.first_name, member.id)
 
 
@@ -114,7 +115,8 @@ async def delete_report(session: AsyncSession, report_id: UUID, member_id: UUID,
     if row.member_id != member_id:
         raise NotReportAuthorError
     await session.delete(row)
-    await commit_beach_change(session, row.beach_id)
+    await publish_beach_change(session, row.beach_id)
+    await session.commit()
 
 
 async def flag_report(session: AsyncSession, report_id: UUID, member_id: UUID, now: datetime) -> None:
@@ -123,7 +125,8 @@ async def flag_report(session: AsyncSession, report_id: UUID, member_id: UUID, n
         raise OwnReportError
     await session.merge(VisibilityFlag(report_id=row.id, member_id=member_id))
     await session.merge(HiddenAuthor(member_id=member_id, author_id=row.member_id))
-    await commit_beach_change(session, row.beach_id)
+    await publish_beach_change(session, row.beach_id)
+    await session.commit()
 
 
 async def lock_report(session: AsyncSession, report_id: UUID, now: datetime) -> VisibilityReportRow:
@@ -133,6 +136,12 @@ async def lock_report(session: AsyncSession, report_id: UUID, now: datetime) -> 
     return row
 
 
-async def commit_beach_change(session: AsyncSession, beach_id: str) -> None:
+async def publish_beach_change(session: AsyncSession, beach_id: str) -> None:
     await publish_event(session, build_topic("beach", beach_id), VisibilityChanged(beach_id=beach_id))
-    await session.commit()
+
+
+async def publish_author_change(session: AsyncSession, member_id: UUID) -> None:
+    """Publish a change at each beach that lists a report by `member_id`. The caller commits."""
+    statement = select(VisibilityReportRow.beach_id).where(VisibilityReportRow.member_id == member_id)
+    for beach_id in await session.exec(statement.distinct()):
+        await publish_beach_change(session, beach_id)
