@@ -1,9 +1,8 @@
-import { randomUUID } from 'expo-crypto';
 import { proxy } from 'valtio';
 
 import { createApiClient, getErrorStatus } from '@/api/client';
 import type { Schemas } from '@/api/types';
-import { assignOwner, removeOwnerData } from '@/preferences/ownership';
+import { assignOwner, markOwnerExpired, removeOwnerData } from '@/preferences/ownership';
 import { userDataState } from '@/preferences/store';
 import { showToast } from '@/ui/toast';
 
@@ -18,10 +17,11 @@ export type Credentials = Pick<Session, 'token' | 'member'>;
 function expireSession(refusedToken: string): void {
   if (accountState.session?.token !== refusedToken) return;
   accountState.session = null;
+  markOwnerExpired(userDataState);
   showToast('You’ve been signed out. Your saved beaches are still on this phone.');
 }
 
-export function createSession(apiUrl: string, { token, member }: Credentials): Session {
+function createSession(apiUrl: string, { token, member }: Credentials): Session {
   const getToken = (): string => session.token;
   const api = createApiClient({ baseUrl: apiUrl, getToken, onUnauthorized: expireSession });
   const session: Session = proxy({ token, member, api, getToken });
@@ -30,7 +30,7 @@ export function createSession(apiUrl: string, { token, member }: Credentials): S
 
 export function startSession(apiUrl: string, credentials: Credentials): void {
   if (accountState.session) accountState.tokensToRevoke.push(accountState.session.token);
-  assignOwner(userDataState, credentials.member.id, randomUUID());
+  assignOwner(userDataState, credentials.member.id);
   accountState.session = createSession(apiUrl, credentials);
 }
 

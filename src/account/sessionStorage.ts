@@ -2,10 +2,11 @@ import * as v from 'valibot';
 import { type Snapshot, snapshot, subscribe } from 'valtio';
 
 import type { SecureStoreService } from '@/platform/services';
+import { markOwnerExpired } from '@/preferences/ownership';
 import { userDataState } from '@/preferences/store';
 import { showToast } from '@/ui/toast';
 
-import { createSession } from './session';
+import { startSession } from './session';
 import { accountState, createInitialAccountState } from './store';
 
 const STORAGE_KEY = 'seaward.account';
@@ -43,10 +44,11 @@ function writeAccount(secureStore: SecureStoreService, state: Snapshot<typeof ac
 function restoreAccount(apiUrl: string, { credentials, tokensToRevoke }: StoredAccount): void {
   accountState.tokensToRevoke = [...tokensToRevoke];
   if (credentials?.member.id === userDataState.ownerId) {
-    accountState.session = createSession(apiUrl, credentials);
-  } else if (credentials) {
+    startSession(apiUrl, credentials);
+  } else {
+    markOwnerExpired(userDataState);
     // The iOS keychain survives a reinstall and the user data does not: this session is a leftover.
-    accountState.tokensToRevoke.push(credentials.token);
+    if (credentials) accountState.tokensToRevoke.push(credentials.token);
   }
   accountState.isLoaded = true;
 }

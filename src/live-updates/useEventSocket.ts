@@ -14,7 +14,7 @@ import { useIsActive } from './useIsActive';
 export function useEventSocket(getToken: (() => string) | null): void {
   const { apiUrl } = useServices();
   const isActive = useIsActive();
-  const hasSubscriptions = useSnapshot(subscribedBeachIds).length > 0;
+  const hasSubscriptions = useSnapshot(subscribedBeachIds, { sync: true }).length > 0;
   const shouldConnect = isActive && (getToken !== null || hasSubscriptions);
 
   useEffect(() => {

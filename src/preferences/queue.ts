@@ -1,47 +1,70 @@
+import { deepClone } from 'valtio/utils';
+
 import { applyChange, type Change, getChangedSection, isEmptyChange } from './changes';
 import { createDefaultPreferences, type Preferences, type Section } from './model';
-import type { ChangeQueue, UserData } from './store';
+import type { QueueEntry, UserData } from './store';
 
-function getOwnerQueue({ ownerId, queuesByOwnerId }: UserData): ChangeQueue | undefined {
-  return ownerId === null ? undefined : queuesByOwnerId[ownerId];
+function getOwnerQueue({ ownerId, queuesByOwnerId }: UserData): QueueEntry[] {
+  return ownerId === null ? [] : (queuesByOwnerId[ownerId] ?? []);
+}
+
+function setOwnerQueue({ ownerId, queuesByOwnerId }: UserData, entries: QueueEntry[]): void {
+  if (ownerId !== null) queuesByOwnerId[ownerId] = entries;
 }
 
 /** The owner's unacknowledged changes to `section`, oldest first. */
-export function listQueueEntries(userData: UserData, section: Section): ChangeQueue['entries'] {
-  return getOwnerQueue(userData)?.entries.filter(({ change }) => getChangedSection(change) === section) ?? [];
+export function listQueueEntries(userData: UserData, section: Section): QueueEntry[] {
+  return getOwnerQueue(userData).filter(({ change }) => getChangedSection(change) === section);
 }
 
 /** Applies `change` at once and, when the data has an owner, queues it for that owner's account. */
 export function recordChange(userData: UserData, change: Change): void {
   if (isEmptyChange(change)) return;
   applyChange(userData, change);
-  const queue = getOwnerQueue(userData);
-  if (!queue) return;
-  // If the app ends after sending a change but before storing the counter, a plain increment would reuse
-  // an acknowledged number, and the next change would be dropped. The clock keeps numbers rising.
-  userData.lastChangeNumber = Math.max(userData.lastChangeNumber + 1, Date.now());
-  queue.entries.push({ changeNumber: userData.lastChangeNumber, change });
+  if (userData.ownerId === null) return;
+  userData.lastChangeNumber += 1;
+  const entry = { deviceId: userData.deviceId, changeNumber: userData.lastChangeNumber, change };
+  setOwnerQueue(userData, [...getOwnerQueue(userData), entry]);
 }
 
-/** Drops the changes that `serverValue` includes, and sets `section` to `serverValue` plus the remaining ones. */
+/** Drops the changes to `section` that the server has applied: those of `deviceId` up to `changeNumber`. */
+export function acknowledgeChanges(
+  userData: UserData,
+  section: Section,
+  deviceId: string,
+  changeNumber: number,
+): void {
+  const isApplied = (entry: QueueEntry): boolean =>
+    getChangedSection(entry.change) === section &&
+    entry.deviceId === deviceId &&
+    entry.changeNumber <= changeNumber;
+  const queue = getOwnerQueue(userData);
+  if (queue.some(isApplied))
+    setOwnerQueue(
+      userData,
+      queue.filter((entry) => !isApplied(entry)),
+    );
+}
+
+/** Preferences whose `section` is a copy of `serverValue` with `entries` applied. */
+export function replayChanges<Name extends Section>(
+  section: Name,
+  serverValue: Preferences[Name],
+  entries: QueueEntry[],
+): Preferences {
+  const preferences = { ...createDefaultPreferences(), [section]: deepClone(serverValue) };
+  entries.forEach(({ change }) => applyChange(preferences, change));
+  return preferences;
+}
+
+/** Sets `section` to `serverValue` plus the changes that are still queued. */
 export function rebaseSection<Name extends Section>(
   userData: UserData,
   section: Name,
   serverValue: Preferences[Name],
-  lastAppliedChangeNumber: number,
 ): void {
-  const queue = getOwnerQueue(userData);
-  if (!queue) return;
-  const remainingEntries = queue.entries.filter(
-    ({ changeNumber, change }) =>
-      getChangedSection(change) !== section || changeNumber > lastAppliedChangeNumber,
-  );
-  if (remainingEntries.length < queue.entries.length) queue.entries = remainingEntries;
-
-  const rebased: Preferences = { ...createDefaultPreferences(), [section]: serverValue };
-  listQueueEntries(userData, section).forEach(({ change }) => applyChange(rebased, change));
+  const value = replayChanges(section, serverValue, listQueueEntries(userData, section))[section];
   // Assigning an equal value would still re-render the screens and rewrite the storage.
-  if (JSON.stringify(rebased[section]) !== JSON.stringify(userData[section])) {
-    Object.assign(userData, { [section]: rebased[section] });
-  }
+  if (JSON.stringify(value) !== JSON.stringify(userData[section]))
+    Object.assign(userData, { [section]: value });
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import * as v from 'valibot';
 import { proxy, type Snapshot, useSnapshot } from 'valtio';
 
@@ -7,14 +8,10 @@ import type { Units } from '@/units/measurements';
 import { changeSchema } from './changes';
 import { createDefaultPreferences, limitsSchema, preferencesSchema } from './model';
 
-const changeQueueSchema = v.object({
-  /** The name under which the server records the last change that it applied from this queue. */
-  deviceId: v.string(),
-  /** The changes that the server has not acknowledged, oldest first. */
-  entries: v.array(v.object({ changeNumber: v.number(), change: changeSchema })),
-});
+/** The server records the last `changeNumber` that it applied for each `deviceId`. */
+const queueEntrySchema = v.object({ deviceId: v.string(), changeNumber: v.number(), change: changeSchema });
 
-const userDataSchema = v.object({
+const storedUserDataSchema = v.object({
   ...preferencesSchema.entries,
   /** The user's own limits, kept while a preset is in use. */
   customLimits: v.nullable(limitsSchema),
@@ -22,12 +19,23 @@ const userDataSchema = v.object({
   recentBeachIds: v.array(v.string()),
   /** The id of the member whose data this is, or null for a visitor's. It outlives an expired session. */
   ownerId: v.optional(v.nullable(v.string()), null),
-  queuesByOwnerId: v.optional(v.record(v.string(), changeQueueSchema), () => ({})),
+  /** The beaches that were saved when the owner's session expired. Null while it lasts, and for a visitor. */
+  beachIdsAtExpiry: v.optional(v.nullable(v.array(v.string())), null),
+  /** The changes that the server has not acknowledged, oldest first. */
+  queuesByOwnerId: v.optional(v.record(v.string(), v.array(queueEntrySchema)), () => ({})),
   lastChangeNumber: v.optional(v.number(), 0),
 });
 
-export type ChangeQueue = v.InferOutput<typeof changeQueueSchema>;
-export type UserData = v.InferOutput<typeof userDataSchema>;
+export type QueueEntry = v.InferOutput<typeof queueEntrySchema>;
+type StoredUserData = v.InferOutput<typeof storedUserDataSchema>;
+
+export type UserData = StoredUserData & {
+  /**
+   * Labels new changes. It is never loaded from storage: after a crash, or on a phone restored from a
+   * backup, the server may already have seen the next `lastChangeNumber` under the earlier id.
+   */
+  deviceId: string;
+};
 
 export function createDefaultUserData(): UserData {
   return {
@@ -35,8 +43,10 @@ export function createDefaultUserData(): UserData {
     customLimits: null,
     recentBeachIds: [],
     ownerId: null,
+    beachIdsAtExpiry: null,
     queuesByOwnerId: {},
     lastChangeNumber: 0,
+    deviceId: randomUUID(),
   };
 }
 
@@ -44,7 +54,11 @@ export const userDataState = proxy<UserData>(createDefaultUserData());
 
 /** Loads the stored user data and keeps it stored. Resolves to the function that stops writing. */
 export function persistUserData(): Promise<() => void> {
-  return persistStore(userDataState, { key: 'seaward.userData', version: 1, schema: userDataSchema });
+  return persistStore<StoredUserData>(userDataState, {
+    key: 'seaward.userData',
+    version: 1,
+    schema: storedUserDataSchema,
+  });
 }
 
 export function useUserData(): Snapshot<UserData> {
@@ -62,5 +76,5 @@ export function getSavedBeachIds(): string[] {
 /** The number of the owner's changes that the server has not acknowledged. */
 export function useUnsentChangeCount(): number {
   const { ownerId, queuesByOwnerId } = useUserData();
-  return ownerId === null ? 0 : (queuesByOwnerId[ownerId]?.entries.length ?? 0);
+  return ownerId === null ? 0 : (queuesByOwnerId[ownerId]?.length ?? 0);
 }

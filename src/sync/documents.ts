@@ -22,8 +22,8 @@ export const DOCUMENT_FORMATS: { [Name in Section]: DocumentFormat<Name> } = {
       value.map(({ beachId, alertEnabled, alertLocalTime }) => ({ beachId, alertEnabled, alertLocalTime })),
     encode: ({ savedBeaches }) => savedBeaches.map((beach, order) => ({ ...beach, order })),
   },
-  limits: { name: 'limits', decode: ({ value }) => value, encode: ({ limits }) => ({ ...limits }) },
-  units: { name: 'settings', decode: ({ value }) => value, encode: ({ units }) => ({ ...units }) },
+  limits: { name: 'limits', decode: ({ value }) => value, encode: ({ limits }) => limits },
+  units: { name: 'settings', decode: ({ value }) => value, encode: ({ units }) => units },
 };
 
 export const SECTIONS = Object.keys(DOCUMENT_FORMATS) as Section[];

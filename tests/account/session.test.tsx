@@ -19,6 +19,7 @@ import { mockServer, renderApp } from '@/tests/support/renderApp';
 import { createTestServices } from '@/tests/support/services';
 
 const JONES_BEACH_ID = 'ny556753';
+const WAILEA_BEACH_ID = 'hi278988';
 const ANA_TOKEN = createCredentials(ANA).token;
 
 async function restartApp({ unmount, services }: Awaited<ReturnType<typeof renderApp>>) {
@@ -135,6 +136,15 @@ describe('after a 401', () => {
 
     expect(account.getSavedBeachIds()).toEqual([]);
     expect(getSavedBeachIds()).toEqual([]);
+  });
+
+  test('a beach saved as a visitor reaches the next member’s account', async () => {
+    await act(async () => saveBeach(WAILEA_BEACH_ID));
+    const account = mockAccountServer();
+
+    await signInAs(BEN);
+
+    expect(account.getSavedBeachIds()).toEqual([WAILEA_BEACH_ID]);
   });
 });
 

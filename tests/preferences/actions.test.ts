@@ -53,7 +53,7 @@ test('undoing a removal restores the position and the alert', () => {
 });
 
 test('undoing a removal after sign-out restores nothing', () => {
-  assignOwner(userDataState, 'ana', 'device');
+  assignOwner(userDataState, 'ana');
   const undoRemoval = removeSavedBeach('b');
   removeOwnerData(userDataState, 'ana');
 
@@ -67,7 +67,7 @@ test('a visitor queues no changes', () => {
 });
 
 test('an update queues only the fields that differ', () => {
-  assignOwner(userDataState, 'ana', 'device');
+  assignOwner(userDataState, 'ana');
 
   updateLimits({ ...userDataState.limits, maxWaveFt: 2 });
 

@@ -1,5 +1,6 @@
 import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 import { proxy } from 'valtio';
+import { deepClone } from 'valtio/utils';
 
 import type { Change } from '@/preferences/changes';
 import { assignOwner } from '@/preferences/ownership';
@@ -27,7 +28,8 @@ export class SimulatedDevice {
     private server: FakeAccountServer,
     deviceId: string,
   ) {
-    assignOwner(this.userData, MEMBER_ID, deviceId);
+    this.userData.deviceId = deviceId;
+    assignOwner(this.userData, MEMBER_ID);
     this.engine = this.startEngine();
   }
 
@@ -35,9 +37,10 @@ export class SimulatedDevice {
     recordChange(this.userData, change);
   }
 
-  restart() {
+  /** Launches the app again under a new device id, with `storedData` in its storage. */
+  restart(deviceId: string, storedData = this.userData) {
     this.engine.stop();
-    this.userData = proxy(JSON.parse(JSON.stringify(this.userData)));
+    this.userData = proxy({ ...deepClone(storedData), deviceId });
     this.engine = this.startEngine();
   }
 
@@ -52,7 +55,7 @@ export class SimulatedDevice {
   }
 
   getQueueLength() {
-    return this.userData.queuesByOwnerId[MEMBER_ID]!.entries.length;
+    return this.userData.queuesByOwnerId[MEMBER_ID]?.length ?? 0;
   }
 
   private startEngine() {

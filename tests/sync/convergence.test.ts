@@ -59,16 +59,17 @@ class RecordingServer extends FakeAccountServer {
 async function runScenario(steps: Step[]) {
   const server = new RecordingServer();
   const devices = [0, 1, 2].map((index) => new SimulatedDevice(server, `device${index}`));
-  for (const { deviceIndex, change, networkMode, latencyMs, shouldRestart, pauseMs } of steps) {
+  for (const [stepIndex, step] of steps.entries()) {
+    const { deviceIndex, change, networkMode, latencyMs, shouldRestart, pauseMs } = step;
     const device = Object.assign(devices[deviceIndex]!, { networkMode, latencyMs });
     device.edit(change);
     server.unclaimedEdits.push({
-      deviceId: `device${deviceIndex}`,
+      deviceId: device.userData.deviceId,
       changeNumber: device.userData.lastChangeNumber,
       path: PATHS_BY_TYPE[change.type] ?? '/me/saved-beaches',
       change,
     });
-    if (shouldRestart) device.restart();
+    if (shouldRestart) device.restart(`launch${stepIndex}`);
     await jest.advanceTimersByTimeAsync(pauseMs);
   }
   // The first round sends every queue; the second fetches what the first wrote.

@@ -66,6 +66,33 @@ test('a change whose reply was lost is not applied again', async () => {
   expect(server.getSavedBeachIds()).toEqual(['shared']);
 });
 
+describe('a phone restored from a backup that held an unsent change', () => {
+  beforeEach(() => {
+    phone.networkMode = tablet.networkMode = 'offline';
+    phone.edit({ type: 'saveBeach', beachId: 'unsent' });
+    tablet.restart('restored', phone.userData);
+  });
+
+  test('keeps its own edit when the original has synced a later one', async () => {
+    tablet.edit({ type: 'saveBeach', beachId: 'a' });
+    phone.edit({ type: 'saveBeach', beachId: 'b' });
+    await syncDevice(phone);
+
+    await syncDevice(tablet);
+
+    expect(server.getSavedBeachIds()).toEqual(['shared', 'unsent', 'b', 'a']);
+  });
+
+  test('does not apply that change a second time', async () => {
+    phone.edit({ type: 'removeBeach', beachId: 'unsent' });
+    await syncDevice(phone);
+
+    await syncDevice(tablet);
+
+    expect(server.getSavedBeachIds()).toEqual(['shared']);
+  });
+});
+
 test('a change made while a write is in flight follows it', async () => {
   phone.latencyMs = 100;
   phone.edit({ type: 'saveBeach', beachId: 'a' });
@@ -102,7 +129,7 @@ test('a reply that arrives after another member has signed in is discarded', asy
   phone.engine.requestSync();
   await jest.advanceTimersByTimeAsync(300);
 
-  assignOwner(phone.userData, 'ben', 'new-device-id');
+  assignOwner(phone.userData, 'ben');
   await jest.advanceTimersByTimeAsync(2000);
 
   expect(phone.userData.savedBeaches).toEqual([]);
