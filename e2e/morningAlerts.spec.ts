@@ -14,19 +14,33 @@ import { expectAccessible } from './support/screenshots';
 // Tests start at 3:41 AM in Hawaii.
 const SIX_IN_HAWAII = '2027-07-17T06:00:00-10:00';
 
-test('a visitor signs in from a beach’s alert and returns to it', async ({ page, server }) => {
-  await openBeach(page, WAIKIKI_BEACH_ID);
-  await page.getByRole('button', { name: /Morning alert/ }).click();
-  await page.getByRole('button', { name: 'Sign in' }).click();
+const WAILEA_BEACH_ID = 'hi278988';
 
+test.beforeEach(({ server }) => server.api.put('/dev/pushes/outcome', { data: { outcome: 'accepted' } }));
+
+test('a new snorkeler on Maui with a phone on Eastern time gets an alert for their own limits', async ({
+  page,
+  server,
+}) => {
+  await setFitRanges(server, WAILEA_BEACH_ID, [['2027-07-17T07:00:00-10:00', '2027-07-17T10:00:00-10:00']]);
+  await openBeach(page, WAILEA_BEACH_ID);
+  await page.getByRole('button', { name: /Morning alert/ }).click();
+  await page.getByRole('button', { name: /^Your limits/ }).click();
+  await page.getByText('Snorkel', { exact: true }).click();
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await page.getByRole('button', { name: 'Sign in' }).click();
   await completeSignIn(page, server, createMember());
 
-  await expect(page.getByRole('switch', { name: 'Alert me' })).toBeVisible();
+  await enableAlert(page);
+
+  await expect(page.getByText('12:00 PM on this phone’s clock')).toBeVisible();
+  expect(await runAlertJobAt(server, SIX_IN_HAWAII, await readPushToken(page))).toMatchObject([
+    { title: 'Wailea Beach', body: expect.stringContaining('7–10 AM HST fits your limits') },
+  ]);
 });
 
 test.describe('a member', () => {
   test.beforeEach(async ({ page, server }) => {
-    await server.api.put('/dev/pushes/outcome', { data: { outcome: 'accepted' } });
     await setFitRanges(server, WAIKIKI_BEACH_ID, [
       ['2027-07-17T07:00:00-10:00', '2027-07-17T11:00:00-10:00'],
     ]);

@@ -1,4 +1,3 @@
-
 import type { NotificationPermission, NotificationService } from '@/platform/notifications';
 import { showToast } from '@/ui/toast';
 import axios from 'axios';

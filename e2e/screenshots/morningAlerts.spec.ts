@@ -77,6 +77,9 @@ test.describe('with saved beaches', () => {
     await page.getByRole('switch', { name: /^Morning alert for Waik/ }).click();
     await captureWhenShown(page, '6:00 AM HST', 'settings');
 
+    await openAlertSheet(page, WAIKIKI_BEACH_ID);
+    await captureWhenShown(page, 'on this phone’s clock', 'other-zone');
+
     await openBeach(page, JONES_BEACH_ID);
     await captureWhenShown(page, 'On · 6:00 AM EDT', 'beach');
   });
@@ -107,6 +110,6 @@ test.describe('with saved beaches', () => {
     await setAirplaneMode(page, true);
     answerPermissionPrompt(page, 'accept');
     await page.getByRole('switch', { name: 'Alert me' }).click();
-    await captureWhenShown(page, 'Waiting for a connection', 'offline');
+    await captureWhenShown(page, 'Takes effect once', 'offline');
   });
 });

@@ -9,7 +9,7 @@ const createdMembers: TestMember[] = [];
 
 /** A worker's database outlives a test, so each member gets an address of their own. */
 export function createMember(firstName = 'Ana'): TestMember {
-  const member = { firstName, email: `${firstName.toLowerCase()}.${randomUUID().slice(0, 4)}@example.com` };
+  const member = { firstName, email: `${firstName.toLowerCase()}.${randomUUID().slice(0, 6)}@example.com` };
   createdMembers.push(member);
   return member;
 }

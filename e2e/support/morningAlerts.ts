@@ -9,7 +9,7 @@ export function answerPermissionPrompt(page: Page, answer: 'accept' | 'dismiss')
 
 export async function openAlertSheet(page: Page, beachId: string) {
   await page.goto(`/morning-alert/${beachId}`);
-  await expect(page.getByText(/^Your limits:/)).toBeVisible();
+  await expect(page.getByText(/^(Today|Tomorrow)’s forecast$/)).toBeVisible();
   await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
 }
 

@@ -18,7 +18,8 @@ export const emailSchema = v.pipe(
 
 export const codeSchema = v.pipe(
   v.string(),
-  v.transform((text) => text.normalize('NFKC').replace(/[\s-]/g, '')),
+  v.normalize('NFKC'),
+  v.transform((text) => text.replace(/[\s-]/g, '')),
   v.regex(new RegExp(`^\\d{${CODE_DIGIT_COUNT}}$`), `Enter the ${CODE_DIGIT_COUNT} digits from the email.`),
 );
 

@@ -1,6 +1,7 @@
+import { format } from 'date-fns';
 import { millisecondsInDay, minutesInHour } from 'date-fns/constants';
 
-import { getLocalDate, getZoneAbbreviation, parseLocalTime } from '@/time/localTime';
+import { getLocalDate, getZoneAbbreviation, getZoneSuffix, parseLocalTime } from '@/time/localTime';
 
 const EARLIEST_MINUTE = 5 * minutesInHour;
 const LATEST_MINUTE = 9 * minutesInHour;
@@ -33,4 +34,10 @@ export function getNextAlertTime(alertLocalTime: string, timeZone: string, now: 
 export function formatAlertTime(alertLocalTime: string, timeZone: string, now: number): string {
   const zone = getZoneAbbreviation(getNextAlertTime(alertLocalTime, timeZone, now), timeZone);
   return `${alertLocalTime.replace(/^0/, '')} AM ${zone}`;
+}
+
+/** What the phone's clock shows at the next alert: "12:00 PM". Null when it agrees with the beach's. */
+export function formatPhoneAlertTime(alertLocalTime: string, timeZone: string, now: number): string | null {
+  const alertTime = getNextAlertTime(alertLocalTime, timeZone, now);
+  return getZoneSuffix(alertTime, timeZone) === '' ? null : format(alertTime, 'h:mm a');
 }

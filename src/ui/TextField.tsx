@@ -1,15 +1,21 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { Text } from './Text';
 import { radius, spacing, useColors } from './theme';
 
-type TextFieldProps = TextInputProps & { label: string; hint?: string; error?: string; ref?: Ref<TextInput> };
+type TextFieldProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
+  label: string;
+  hint?: string;
+  error?: string;
+};
 
 /** A labeled input, with its error or hint beneath it. */
 export function TextField({ label, hint, error, style, ...props }: TextFieldProps): ReactNode {
   const colors = useColors();
-  const borderColor = error ? colors.severe : colors.noFit;
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.accent : colors.noFit;
+  const borderColor = error ? colors.severe : validBorderColor;
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
@@ -18,7 +24,19 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.fit}
-        style={[styles.input, { color: colors.text, backgroundColor: colors.card, borderColor }, style]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          styles.input,
+          {
+            color: colors.text,
+            backgroundColor: colors.card,
+            borderColor,
+            outlineColor: borderColor,
+            outlineWidth: isFocused ? 1 : 0,
+          },
+          style,
+        ]}
         {...props}
       />
       {error && (
@@ -42,6 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderWidth: 1,
+    outlineStyle: 'solid',
     borderRadius: radius.inset,
     fontSize: 17,
   },

@@ -27,13 +27,11 @@ export async function fetchReports(
   signal: AbortSignal,
 ): Promise<PublicReport[]> {
   const { session } = accountState;
-  const { data } = await (session?.api ?? publicApi).get<Schemas['VisibilityReports']>(
-    `/beaches/${beachId}/visibility`,
-    {
-      params: { day: 'today' },
-      signal,
-    },
-  );
+  const api = session?.api ?? publicApi;
+  const { data } = await api.get<Schemas['VisibilityReports']>(`/beaches/${beachId}/visibility`, {
+    params: { day: 'today' },
+    signal,
+  });
   if (session) {
     const ownReportIds = data.reports.filter(({ isOwn }) => isOwn).map(({ id }) => id);
     queryClient.setQueryData(createOwnReportIdsKey(session.member.id, beachId), ownReportIds);

@@ -55,6 +55,14 @@ test('a step of the slider moves the time by 15 minutes', async () => {
   expect(account.getPreferences().savedBeaches[0]?.alertLocalTime).toBe('06:15');
 });
 
+test('the sheet leads to the limits that the alert uses', async () => {
+  await renderAppAsMember(SHEET_URL);
+
+  await pressButton(/^Your limits/);
+
+  expect(screen).toHavePathname('/limits');
+});
+
 test('a denial at the prompt links to the system’s settings', async () => {
   const notifications = createFakeNotifications();
   notifications.device.promptAnswer = 'denied';

@@ -4,6 +4,7 @@ import {
   ALERT_TIME_COUNT,
   findAlertTimeIndex,
   formatAlertTime,
+  formatPhoneAlertTime,
   getAlertTimeAt,
   getNextAlertTime,
 } from '@/morning-alerts/alertTimes';
@@ -31,4 +32,11 @@ test.each([
 
 test('a time is labeled with the zone in effect at the next alert', () => {
   expect(formatAlertTime('06:30', 'America/New_York', Date.parse('2027-03-13T20:00Z'))).toBe('6:30 AM EDT');
+});
+
+test.each([
+  ['Pacific/Honolulu', '12:30 PM'],
+  ['America/Detroit', null],
+])('6:30 AM in %s is %s on a phone on Eastern time', (timeZone, expected) => {
+  expect(formatPhoneAlertTime('06:30', timeZone, Date.parse('2027-07-17T20:00Z'))).toBe(expected);
 });

@@ -51,7 +51,7 @@ export function CodeSheet({ codeRequest }: { codeRequest: CodeRequest }): ReactN
   }
 
   return (
-    <Sheet title="Check your email" subtitle={`We sent a code to ${codeRequest.email}`}>
+    <Sheet title="Check your email" subtitle={`Code sent to ${codeRequest.email}`}>
       <TextField
         label="Code"
         placeholder={'•'.repeat(CODE_DIGIT_COUNT)}

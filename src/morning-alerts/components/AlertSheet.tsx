@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
+import { MemberBenefits } from '@/account/components/MemberBenefits';
 import { SignInGate } from '@/account/components/SignInGate';
+import { SignInOffer } from '@/account/components/SignInOffer';
 import { useIsSessionLoaded, useMember } from '@/account/store';
 import type { Beach } from '@/catalog/beaches';
 import { useAlert } from '@/morning-alerts/hooks/useAlert';
@@ -10,7 +12,6 @@ import { OfflineBanner } from '@/readings/OfflineBanner';
 import { AlertControls } from './AlertControls';
 import { DeliveryNotice } from './DeliveryNotice';
 import { PreviewCard } from './PreviewCard';
-import { SignInOffer } from './SignInOffer';
 
 /** One beach's alert, with a preview of the next morning. A visitor signs in within the sheet. */
 export function AlertSheet({ beach }: { beach: Beach }): ReactNode {
@@ -23,7 +24,15 @@ export function AlertSheet({ beach }: { beach: Beach }): ReactNode {
       <OfflineBanner />
       {isMember && <AlertControls beach={beach} />}
       <DeliveryNotice hasEnabledAlert={isMember && alert.alertEnabled} />
-      {!isMember && isSessionLoaded && <SignInOffer onSignIn={() => setHasStartedSignIn(true)} />}
+      {!isMember && isSessionLoaded && (
+        <SignInOffer
+          title="Wake up to your window"
+          message="Alerts need an account. Signing in adds:"
+          onSignIn={() => setHasStartedSignIn(true)}
+        >
+          <MemberBenefits />
+        </SignInOffer>
+      )}
       <PreviewCard beach={beach} alertLocalTime={alert.alertLocalTime} />
     </Sheet>
   );

@@ -6,6 +6,7 @@ import {
   ALERT_TIME_COUNT,
   findAlertTimeIndex,
   formatAlertTime,
+  formatPhoneAlertTime,
   getAlertTimeAt,
 } from '@/morning-alerts/alertTimes';
 import { Adjustable } from '@/planner/components/Adjustable';
@@ -25,7 +26,9 @@ export function AlertTimeSlider({ value, timeZone, onChange }: AlertTimeSliderPr
   const colors = useColors();
   const [draftTime, setDraftTime] = useState<string | null>(null);
   const storedIndex = findAlertTimeIndex(value);
-  const valueText = formatAlertTime(draftTime ?? value, timeZone, useNow());
+  const now = useNow();
+  const valueText = formatAlertTime(draftTime ?? value, timeZone, now);
+  const phoneTimeText = formatPhoneAlertTime(draftTime ?? value, timeZone, now);
 
   function previewIndex(index: number): void {
     playSelectionHaptic();
@@ -48,6 +51,7 @@ export function AlertTimeSlider({ value, timeZone, onChange }: AlertTimeSliderPr
       >
         <Text color="textSecondary">{LABEL}</Text>
         <Text variant="value">{valueText}</Text>
+        {phoneTimeText && <Text color="textSecondary">{phoneTimeText} on this phone’s clock</Text>}
         <Slider
           style={styles.slider}
           value={storedIndex}

@@ -8,7 +8,6 @@ import {
 } from '@/morning-alerts/hooks/useNotificationPermission';
 import { usePushRegistration } from '@/morning-alerts/hooks/usePushRegistration';
 import { useServices } from '@/platform/services';
-import { useUnsentChangeCount } from '@/preferences/store';
 import { icons, type IconSymbol } from '@/ui/icons';
 import { TextButton } from '@/ui/TextButton';
 
@@ -24,7 +23,6 @@ export function DeliveryNotice({ hasEnabledAlert }: { hasEnabledAlert: boolean }
   const requestPermission = usePermissionRequest();
   const registration = usePushRegistration();
   const isOffline = useIsOffline();
-  const hasUnsentChanges = useUnsentChangeCount() > 0;
 
   if (areAlertsUnavailable) {
     return (
@@ -51,18 +49,7 @@ export function DeliveryNotice({ hasEnabledAlert }: { hasEnabledAlert: boolean }
       </NoticeBox>
     );
   }
-  if (isOffline) {
-    return (
-      hasUnsentChanges && (
-        <NoticeBox
-          icon={icons.offline}
-          title="Waiting for a connection"
-          message="Changes to your alerts take effect once you’re back online."
-        />
-      )
-    );
-  }
-  if (hasEnabledAlert && registration.hasFailed) {
+  if (hasEnabledAlert && registration.hasFailed && !isOffline) {
     return (
       <NoticeBox
         icon={icons.warning}

@@ -7,7 +7,6 @@ import { type AlertPreview, buildAlertPreview } from '@/morning-alerts/preview';
 import { FIT_STRIP_SIZES, FitStrip } from '@/planner/components/FitStrip';
 import { ForecastFooter } from '@/planner/components/ForecastFooter';
 import { WindowWarnings } from '@/planner/components/WindowWarnings';
-import { formatLimits } from '@/planner/limitText';
 import type { RatedHour } from '@/planner/timeline';
 import { formatFitCount, formatHourRange, formatWindowPeaks } from '@/planner/windowText';
 import { useUnits, useUserData } from '@/preferences/store';
@@ -16,11 +15,13 @@ import { useSummary } from '@/summaries/hooks/useSummaries';
 import { useNow } from '@/time/clock';
 import { formatClockLabel, formatDayName } from '@/time/localTime';
 import { Card, CardHeader } from '@/ui/Card';
-import { Divider } from '@/ui/Divider';
 import { icons } from '@/ui/icons';
+import { ListSection } from '@/ui/ListSection';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
+
+import { LimitsRow } from './LimitsRow';
 
 const HOURS_PER_AXIS_LABEL = 3;
 const STRIP_WITH_AXIS_HEIGHT = FIT_STRIP_SIZES.large.height + 26;
@@ -82,7 +83,7 @@ function LabeledStrip({ hours, timeZone }: { hours: RatedHour[]; timeZone: strin
 /** Whether the next morning would bring an alert, by the current forecast. */
 export function PreviewCard({ beach, alertLocalTime }: { beach: Beach; alertLocalTime: string }): ReactNode {
   const now = useNow();
-  const { limits, units } = useUserData();
+  const { limits } = useUserData();
   const query = useSummary(beach.id);
   const { summary } = query;
   const alertTime = getNextAlertTime(alertLocalTime, beach.timeZone, now);
@@ -108,9 +109,10 @@ export function PreviewCard({ beach, alertLocalTime }: { beach: Beach; alertLoca
           </>
         )}
         {hasFailed && <InlineFailure subject="the forecast" query={query} />}
-        <Divider />
-        <Text color="textSecondary">Your limits: {formatLimits(limits, units).toLowerCase()}</Text>
       </Card>
+      <ListSection>
+        <LimitsRow />
+      </ListSection>
       {preview && <ForecastFooter namedSeries={preview.namedSeries} />}
     </>
   );

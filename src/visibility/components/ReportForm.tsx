@@ -50,7 +50,7 @@ export function ReportForm({ beach }: { beach: Beach }): ReactNode {
       setHasSubmitted(false);
       clearDraft();
       playImpactHaptic();
-      showToast('Thanks! Your report is up until midnight.');
+      showToast('Thanks! Your report is up until midnight at the beach.');
     },
   });
 
@@ -118,7 +118,7 @@ export function ReportForm({ beach }: { beach: Beach }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  visibilityInput: { fontSize: 28, fontWeight: '600', fontVariant: ['tabular-nums'] },
+  visibilityInput: { fontSize: 28, fontVariant: ['tabular-nums'] },
   noteInput: { minHeight: 96, textAlignVertical: 'top' },
   disclosure: { textAlign: 'center' },
 });

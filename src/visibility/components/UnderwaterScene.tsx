@@ -15,8 +15,8 @@ const LIGHT_RAYS_PATH = 'M70 0h34L64 96H14ZM170 0h20l-22 96h-36ZM262 0h28l-6 96h
 const SEABED_PATH = 'M0 84Q60 74 130 85T260 86T360 80V96H0Z';
 
 const FISH = [
-  { distanceFt: 3, x: 80, y: 52, scale: 1.45 },
-  { distanceFt: 9, x: 148, y: 32, scale: 1.05 },
+  { distanceFt: 3, x: 88, y: 56, scale: 1.35 },
+  { distanceFt: 9, x: 150, y: 32, scale: 1.05 },
   { distanceFt: 16, x: 204, y: 56, scale: 0.8 },
   { distanceFt: 30, x: 254, y: 34, scale: 0.6 },
   { distanceFt: 45, x: 300, y: 52, scale: 0.45 },

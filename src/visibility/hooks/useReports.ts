@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { subscribeKey } from 'valtio/utils';
 
 import { accountState, useMember } from '@/account/store';
+import { useScreenQuery } from '@/api/beachQuery';
 import { useApi } from '@/api/client';
 import { addLiveEventListener, subscribeToBeach } from '@/live-updates/subscriptions';
 import { useNow } from '@/time/clock';
@@ -16,7 +17,7 @@ export function useReports(beachId: string): { reports: Report[]; query: UseQuer
   const memberId = useMember()?.id ?? '';
   const now = useNow();
 
-  const query = useQuery({
+  const query = useScreenQuery({
     queryKey: createReportsKey(beachId),
     queryFn: ({ signal }) => fetchReports(queryClient, api, beachId, signal),
     // The cached list may have been fetched for another session.

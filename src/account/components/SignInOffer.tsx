@@ -1,23 +1,23 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MemberBenefits } from '@/account/components/MemberBenefits';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
-/** Takes the place of the alert's controls for a visitor. */
-export function SignInOffer({ onSignIn }: { onSignIn: () => void }): ReactNode {
+type SignInOfferProps = { title: string; message: string; onSignIn: () => void; children?: ReactNode };
+
+export function SignInOffer({ title, message, onSignIn, children }: SignInOfferProps): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
         <Text role="heading" variant="heading">
-          Wake up to your window
+          {title}
         </Text>
-        <Text color="textSecondary">Alerts need an account. Signing in adds:</Text>
+        <Text color="textSecondary">{message}</Text>
       </View>
-      <MemberBenefits />
+      {children}
       <Button label="Sign in" onPress={onSignIn} />
     </Card>
   );
