@@ -75,7 +75,7 @@ export function BrowserTiles({ camera, size }: { camera: Camera; size: Size }): 
       const width = Math.round((column + 1) * tileWidth - originX) - left;
       const height = Math.round((y + 1) * tileWidth - originY) - top;
       const position = `${-(x % scale) * width}px ${-(y % scale) * height}px`;
-      const background = `url(${image.url}) ${position} / ${scale * width}px ${scale * height}px`;
+      const background = `url(${image.url}) ${position} / ${scale * width}px ${scale * height}px no-repeat`;
       const style = { position: 'absolute', left, top, width, height, background } as const;
       tiles.push(<div key={`${zoom}/${column}/${y}`} data-testid="map-tile" style={style} />);
     }

@@ -1,3 +1,5 @@
+import type { ScaledSize } from 'react-native';
+
 import {
   type Camera,
   clampZoom,
@@ -14,8 +16,8 @@ const HORIZONTAL_PADDING = 32;
 const VERTICAL_PADDING = 130;
 /** Each platform stops slightly short of, or past, the requested limit. */
 const MAX_ZOOM_TOLERANCE = 0.4;
-/** The card covers the window from about this fraction of its height down. */
-const CARD_TOP_RATIO = 0.6;
+/** At the default text size, the card covers the window from about this fraction of its height down. */
+const CARD_TOP_RATIO = 0.55;
 /** A marker at this fraction of the window's height is above the tallest card. */
 const ABOVE_CARD_RATIO = 0.25;
 
@@ -36,9 +38,9 @@ export function frameCluster(
   return { ...target, zoom: clampZoom(Math.max(target.zoom, camera.zoom + 1)) };
 }
 
-export function isUnderCard(coordinate: Coordinate, camera: Camera, windowSize: Size): boolean {
+export function isUnderCard(coordinate: Coordinate, camera: Camera, windowSize: ScaledSize): boolean {
   const offsetY = projectCoordinate(coordinate, camera.zoom).y - projectCoordinate(camera, camera.zoom).y;
-  return 0.5 + offsetY / windowSize.height > CARD_TOP_RATIO;
+  return 0.5 + offsetY / windowSize.height > CARD_TOP_RATIO / windowSize.fontScale;
 }
 
 /** Returns `camera` panned so that `coordinate` is above the card. */

@@ -53,6 +53,10 @@ function getCard() {
   return within(screen.getByTestId('map-card'));
 }
 
+function listBeachRequests() {
+  return mockServer.history.get.filter(({ url }) => url?.startsWith('/beach'));
+}
+
 beforeEach(() => {
   animateCamera.mockClear();
   storedCameraState.camera = null;
@@ -96,8 +100,9 @@ describe('beach card', () => {
 
     await emitMapEvent(({ onPinPress }) => onPinPress(JONES_PIN));
 
-    const beachRequests = mockServer.history.get.filter(({ url }) => url?.startsWith('/beach'));
-    expect(beachRequests).toMatchObject([{ url: '/beach-summaries', params: { beachIds: [JONES_PIN.id] } }]);
+    expect(listBeachRequests()).toMatchObject([
+      { url: '/beach-summaries', params: { beachIds: [JONES_PIN.id] } },
+    ]);
   });
 
   test('opens the beach', async () => {
@@ -148,13 +153,13 @@ describe('beach card', () => {
     expect(getMapProps().pins === pins).toBe(true);
   });
 
-  test('moves a pin that it would cover to the center', async () => {
+  test('moves a pin that it would cover into the upper half of the map', async () => {
     await openMap();
     await emitMapEvent(({ onCameraChange }) => onCameraChange({ latitude: 41.3, longitude: -73.5, zoom: 9 }));
 
     await emitMapEvent(({ onPinPress }) => onPinPress(JONES_PIN));
 
-    expect(animateCamera).toHaveBeenCalledWith({ ...JONES_PIN.coordinate, zoom: 9 });
+    expect(animateCamera.mock.lastCall[0].latitude).toBeLessThan(JONES_PIN.coordinate.latitude);
   });
 });
 
@@ -210,14 +215,26 @@ describe('Near me', () => {
     expect(services.location.requestPermission).not.toHaveBeenCalled();
   });
 
-  test('selects the nearest beach from one fix', async () => {
+  test('frames the nearest beaches from one fix', async () => {
     const getPosition = jest.fn(async () => JONES_PIN.coordinate);
     await openMap({ location: { requestPermission: async () => true, getPosition } });
 
     await pressButton('Near me');
 
-    expect(getMapProps().selectedPin).toEqual(JONES_PIN);
+    expect(animateCamera.mock.lastCall[0]).toMatchObject({
+      latitude: expect.closeTo(40.6, 0),
+      longitude: expect.closeTo(-73.5, 0),
+    });
     expect(getPosition).toHaveBeenCalledTimes(1);
+  });
+
+  test('requests no beach, which would reveal the position', async () => {
+    await openMap();
+
+    await pressButton('Near me');
+
+    expect(animateCamera).toHaveBeenCalled();
+    expect(listBeachRequests()).toEqual([]);
   });
 
   test('stores neither its camera nor a pan from it', async () => {
@@ -228,17 +245,6 @@ describe('Near me', () => {
     await emitMapEvent(({ onCameraChange }) => onCameraChange({ ...JONES_PIN.coordinate, zoom: 10 }));
 
     expect(await AsyncStorage.getItem(STORAGE_KEY)).toBeNull();
-  });
-
-  test('storing resumes after a region shortcut', async () => {
-    await openMap();
-    await pressButton('Near me');
-    await pressButton('Go to a region');
-    await pressButton('Mainland');
-
-    await emitMapEvent(({ onCameraChange }) => onCameraChange(CHICAGO_CAMERA));
-
-    expect(await AsyncStorage.getItem(STORAGE_KEY)).toContain('41.9');
   });
 
   test('says so when location is off', async () => {

@@ -45,11 +45,8 @@ export function BeachCard({ beach, onClose }: { beach: Beach; onClose: () => voi
             <Text variant="heading">{beach.name}</Text>
             <Text color="textSecondary">{formatBeachLocation(beach)}</Text>
           </View>
-          {isLoading ? (
-            <Skeleton width={60} height={30} />
-          ) : (
-            <MeasuredValue measurement={temperature} size="value" />
-          )}
+          {isLoading && <Skeleton width={60} height={30} />}
+          {!isLoading && !hasFailed && <MeasuredValue measurement={temperature} size="value" />}
           <Icon symbol={icons.chevronRight} />
         </Row>
         {isLoading && <Skeleton width="70%" height={SOURCE_LINE_HEIGHT} />}

@@ -25,46 +25,49 @@ export function BeachMap({ MapView }: { MapView: ComponentType<MapViewProps> }):
   const nearMe = useNearMe();
   const [pins] = useState(() => getAllBeaches().map(createPin));
   const [card, setCard] = useState<MapCardContent | null>(null);
-  const { mapRef, camera, isRestored, recordCamera, moveCamera, setPersistenceEnabled } = useMapCamera(
+  const { mapRef, camera, isRestored, recordCamera, moveCamera, disablePersistence } = useMapCamera(
     frameCoordinates(MAINLAND.corners, windowSize),
   );
 
-  function dismissOverlays(): void {
-    setCard(null);
+  /** A card replaces the Near me notice, and a pending fix is ignored. */
+  function showCard(content: MapCardContent | null): void {
+    setCard(content);
     nearMe.reset();
   }
 
   function selectPin(pin: MapPin): void {
     playSelectionHaptic();
-    setCard({ kind: 'beach', pin });
-    if (isUnderCard(pin.coordinate, camera, windowSize)) moveCamera({ ...camera, ...pin.coordinate });
+    showCard({ kind: 'beach', pin });
+    if (isUnderCard(pin.coordinate, camera, windowSize)) {
+      moveCamera(panAboveCard(pin.coordinate, camera, windowSize));
+    }
   }
 
   function openCluster(members: MapPin[]): void {
     const coordinates = getCoordinates(members);
     const closerCamera = frameCluster(coordinates, camera, windowSize);
-    setCard(closerCamera ? null : { kind: 'chooser', pins: members });
+    showCard(closerCamera ? null : { kind: 'chooser', pins: members });
     moveCamera(closerCamera ?? panAboveCard(frameCoordinates(coordinates, windowSize), camera, windowSize));
   }
 
   function showRegion(region: MapRegion): void {
-    dismissOverlays();
-    setPersistenceEnabled(true);
+    showCard(null);
     moveCamera(frameCoordinates(region.corners, windowSize));
   }
 
+  /** Selects no beach, because the request for its card would tell the server where the user is. */
   function showNearestBeaches(result: NearMeResult): void {
     if (result.status !== 'found') return;
     const nearestPins = result.nearbyBeaches
       .slice(0, NEAR_ME_BEACH_COUNT)
       .map(({ beach }) => createPin(beach));
-    // This view, and any pan or zoom from it, reveals where the user is. Only a region shortcut leaves it.
-    setPersistenceEnabled(false);
+    // This view, and any pan or zoom from it, reveals where the user is.
+    disablePersistence();
     moveCamera(frameCoordinates(getCoordinates(nearestPins), windowSize));
-    setCard(nearestPins[0] ? { kind: 'beach', pin: nearestPins[0] } : null);
   }
 
   function locate(): void {
+    setCard(null);
     nearMe.locate({ onSuccess: showNearestBeaches });
   }
 
@@ -79,7 +82,7 @@ export function BeachMap({ MapView }: { MapView: ComponentType<MapViewProps> }):
           onCameraChange={recordCamera}
           onPinPress={selectPin}
           onClusterPress={openCluster}
-          onBackgroundPress={dismissOverlays}
+          onBackgroundPress={() => showCard(null)}
         />
       )}
       <MapOverlay
@@ -88,7 +91,7 @@ export function BeachMap({ MapView }: { MapView: ComponentType<MapViewProps> }):
           <MapControls
             isLocating={nearMe.state.status === 'locating'}
             onNearMePress={locate}
-            onRegionsPress={() => setCard({ kind: 'regions' })}
+            onRegionsPress={() => showCard({ kind: 'regions' })}
           />
         }
         card={
@@ -97,7 +100,7 @@ export function BeachMap({ MapView }: { MapView: ComponentType<MapViewProps> }):
               content={card}
               onPinSelect={selectPin}
               onRegionSelect={showRegion}
-              onClose={dismissOverlays}
+              onClose={() => showCard(null)}
             />
           )
         }

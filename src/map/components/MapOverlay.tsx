@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOffline } from '@/api/connection';
@@ -15,7 +15,9 @@ type MapOverlayProps = { notice: ReactNode; controls: ReactNode; card: ReactNode
 export function MapOverlay({ notice, controls, card }: MapOverlayProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
-  const edges = { top: insets.top + spacing.lg, bottom: insets.bottom + spacing.md };
+  // On Android the screen ends above the tab bar, while the inset still reports the system bar below it.
+  const bottomInset = Platform.OS === 'android' ? 0 : insets.bottom;
+  const edges = { top: insets.top + spacing.lg, bottom: bottomInset + spacing.md };
   return (
     <View style={[styles.overlay, edges]}>
       <View style={styles.top}>

@@ -11,7 +11,8 @@ type MapCamera = {
   isRestored: boolean;
   recordCamera: (camera: Camera) => void;
   moveCamera: (camera: Camera) => void;
-  setPersistenceEnabled: (isEnabled: boolean) => void;
+  /** Stores no camera until the next launch. */
+  disablePersistence: () => void;
 };
 
 /** The map's camera, restored from the last visit or else `defaultCamera`. */
@@ -44,8 +45,8 @@ export function useMapCamera(defaultCamera: Camera): MapCamera {
       setCamera(target);
       mapRef.current?.animateCamera(target);
     },
-    setPersistenceEnabled(isEnabled) {
-      isPersistenceEnabledRef.current = isEnabled;
+    disablePersistence() {
+      isPersistenceEnabledRef.current = false;
     },
   };
 }
