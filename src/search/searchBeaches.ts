@@ -6,6 +6,8 @@ import { getPhraseKey, splitIntoWords, startsWithOneTypo } from './words';
 export const MAX_QUERY_LENGTH = 100;
 const MIN_QUERY_LENGTH = 2;
 const MIN_TYPO_WORD_LENGTH = 4;
+/** A shorter word with a typo starts too many unrelated words ("reid" and "Redwoods"). */
+const MIN_TYPO_PREFIX_LENGTH = 6;
 const PARTIAL_WORD_PENALTY = 1;
 /** Exceeds the range of prominence, so that a name typed in full outranks a better-known partial match. */
 const FULL_NAME_BONUS = 10;
@@ -33,8 +35,9 @@ function matchPrefix(index: SearchIndex, typed: string): Scores {
 }
 
 function matchWithTypo(index: SearchIndex, typed: string): Scores {
+  const maxLength = typed.length < MIN_TYPO_PREFIX_LENGTH ? typed.length + 1 : Infinity;
   const words = index.words.filter(
-    (word) => word.length >= typed.length - 1 && startsWithOneTypo(word, typed),
+    (word) => word.length >= typed.length - 1 && word.length <= maxLength && startsWithOneTypo(word, typed),
   );
   return scoreWords(index, words, typed);
 }
@@ -110,8 +113,12 @@ export function searchBeaches(query: string): CatalogBeach[] {
 
   const index = getSearchIndex();
   const fullNameMatches = findFullNameMatches(index, words);
+  const scores = matchQuery(index, words);
+  // The catalog may not know the place that follows a full name: "silver beach st joe".
+  if (scores.size === 0) fullNameMatches.forEach((beachIndex) => scores.set(beachIndex, FIELD_SCORES.name));
+
   const results: { beach: CatalogBeach; rank: number }[] = [];
-  matchQuery(index, words).forEach((score, beachIndex) => {
+  scores.forEach((score, beachIndex) => {
     const beach = index.beaches[beachIndex];
     const bonus = fullNameMatches.has(beachIndex) ? FULL_NAME_BONUS : 0;
     if (beach) results.push({ beach, rank: score + bonus + beach.prominence });

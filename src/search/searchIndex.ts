@@ -7,7 +7,7 @@ import { getPhraseKey, getSpellings, splitIntoWords } from './words';
 export const FIELD_SCORES = { name: 5, alias: 4, town: 3, area: 2, state: 2 };
 
 /** The beaches that contain a word, as parallel arrays. */
-export type Postings = { beachIndexes: number[]; scores: number[] };
+type Postings = { beachIndexes: number[]; scores: number[] };
 
 export type SearchIndex = {
   beaches: readonly CatalogBeach[];

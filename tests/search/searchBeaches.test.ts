@@ -35,6 +35,7 @@ test.each([
   ['outer banks', 'Nags Head Beach, Nags Head, NC'],
   ['pier 60', 'Clearwater Beach, Clearwater, FL'],
   ['lajolla', 'La Jolla Shores, La Jolla, CA'],
+  ['silver beach by the carousel', 'Silver Beach, St. Joseph, MI'],
   ['jnoes', 'Jones Beach, Wantagh, NY'],
   ['rehobeth', 'Rehoboth Beach, Rehoboth Beach, DE'],
   ['myrtle baech', 'Myrtle Beach, Myrtle Beach, SC'],
@@ -45,6 +46,10 @@ test.each([
 
 test.each(['', 'j', ' j ', '!!', '🏖️🏖️', 'qqqqzzzz', 'jones qqqqzzzz'])('finds nothing for %p', (query) => {
   expect(searchBeaches(query)).toEqual([]);
+});
+
+test('does not read a short word as the misspelled start of a longer one', () => {
+  expect(searchBeaches('wedge').map(({ name }) => name)).not.toContain('Edgewater Beach');
 });
 
 test('searches from two characters', () => {

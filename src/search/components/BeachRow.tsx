@@ -12,7 +12,7 @@ import { Touchable } from '@/ui/Touchable';
 
 import { ShoreGlyph } from './ShoreGlyph';
 
-export type BeachRowProps = {
+type BeachRowProps = {
   beach: Beach;
   /** The alias or area that the query matched. */
   matchingTerm?: string;
@@ -38,7 +38,7 @@ export function BeachRow({ beach, matchingTerm, distanceText }: BeachRowProps): 
         <Text variant="heading">{beach.name}</Text>
         <Row isSpread style={beachRowStyles.details}>
           <Text color="textSecondary" style={beachRowStyles.location}>
-            {matchingTerm ? `${locationText} · ${matchingTerm}` : locationText}
+            {locationText}
           </Text>
           {distanceText && (
             <Text variant="label" color="textSecondary">
@@ -46,6 +46,11 @@ export function BeachRow({ beach, matchingTerm, distanceText }: BeachRowProps): 
             </Text>
           )}
         </Row>
+        {matchingTerm && (
+          <Text variant="caption" color="textSecondary">
+            {matchingTerm}
+          </Text>
+        )}
       </View>
       <Icon symbol={icons.chevronRight} size={18} />
     </Touchable>

@@ -38,7 +38,7 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactNo
         ref={inputRef}
         role="searchbox"
         aria-label="Search beaches"
-        placeholder="Beach, town or state"
+        placeholder="Beach or town"
         value={query}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
