@@ -39,6 +39,13 @@ test('a Great Lakes forecast has seven days and no tides', async ({ page }) => {
   await expect(page.getByText(/tide/i).filter({ visible: true })).toHaveCount(0);
 });
 
+test('a Great Lakes forecast shows the latest water temperature once', async ({ page }) => {
+  await openPlanningScreen(page, 'forecast', OAK_STREET_BEACH_ID);
+
+  await expect(page.getByTestId('current-water')).toContainText(/\d+\s°F/);
+  await expect(page.getByText(/not known/i).filter({ visible: true })).toHaveCount(0);
+});
+
 test('the day on which daylight saving ends has 25 hours', async ({ page, setTime }) => {
   await setTime('2027-11-06T09:00-04:00');
   await openPlanningScreen(page, 'forecast');

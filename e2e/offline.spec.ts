@@ -74,14 +74,14 @@ test.describe('with a window until 1 PM and an alert', () => {
     setTime,
   }) => {
     const row = getSavedRow(page, JONES_BEACH_ID);
-    await expect(row).toContainText('1 alert');
+    await expect(row).toContainText('High Surf Advisory');
     await setAirplaneMode(page, true);
 
     await setTime('2027-07-18T15:00:00Z');
 
     await expect(row).toContainText('No window in the next 22 h');
-    await expect(row).toContainText(/Waves: .*\sh\sago,\sstale/);
-    await expect(row).not.toContainText('1 alert');
+    await expect(row).toContainText(/Waves1\.6\sft\d+\sh\sago,\sstale/);
+    await expect(row).not.toContainText(/High Surf Advisory|alert/);
   });
 
   test('a cold start with an unreachable server counts as offline', async ({ page, server, setTime }) => {
@@ -92,6 +92,23 @@ test.describe('with a window until 1 PM and an alert', () => {
 
     await expect(getVisibleText(page, 'Offline')).toBeVisible();
     await expect(getSavedRow(page, JONES_BEACH_ID)).toContainText(/1\.6\sft/);
+  });
+
+  test('Plan shows the window of Saved when its own requests are dropped', async ({ page, server }) => {
+    await page.evaluate(() => {
+      const planKeys = Object.keys(localStorage).filter((key) => /"(forecast|notices)"/.test(key));
+      planKeys.forEach((key) => localStorage.removeItem(key));
+    });
+    await page.route(`${server.url}/beaches/**`, (route) => route.abort());
+    await page.reload();
+
+    await page
+      .getByRole('button', { name: /Now until 1 PM/ })
+      .first()
+      .click();
+
+    await expect(page.getByRole('heading', { name: 'Now until 1 PM' })).toBeVisible();
+    await expect(getVisibleText(page, 'High Surf Advisory')).toBeVisible();
   });
 
   test('values refresh when the network returns', async ({ page, server, setTime }) => {

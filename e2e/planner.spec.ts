@@ -26,25 +26,25 @@ test('acceptance 6: with limits of 3 ft and 10 mph, Plan shows a window over hou
     '3 ft',
   );
   await expect(page.getByRole('heading', { name: 'Today 9 AM–12 PM' })).toBeVisible();
-  await expect(page.getByText('3 of 48 hours fit')).toBeVisible();
+  await expect(page.getByText('3 h fit', { exact: true })).toBeVisible();
   await expectAccessible(page);
 });
 
 test('the strip follows a slider before it is released', async ({ page, server }) => {
   await overrideForecast(server, MORNING_WINDOW);
   await openPlanningScreen(page, 'plan');
-  await expect(page.getByText('48 of 48 hours fit')).toBeVisible();
+  await expect(page.getByText('48 h fit')).toBeVisible();
 
   await dragLimitTo(page, 'Max wind', '10 mph');
 
-  await expect(page.getByText('3 of 48 hours fit')).toBeVisible();
+  await expect(page.getByText('3 h fit', { exact: true })).toBeVisible();
 });
 
 test('tapping an hour shows why it does not fit', async ({ page, server }) => {
   await overrideForecast(server, [CALM_HOURS, { start: '2027-07-17T15:00-04:00', waveHeightFt: 3.1 }]);
   await openPlanningScreen(page, 'plan');
 
-  await page.getByTestId('hour-chart').click({ position: { x: 183, y: 100 } });
+  await page.getByTestId('hour-chart').click({ position: { x: 171, y: 100 } });
 
   const detail = page.getByTestId('hour-detail');
   await expect(detail).toContainText('3 PM doesn’t fit');
@@ -55,11 +55,11 @@ test('tapping an hour shows why it does not fit', async ({ page, server }) => {
 test('touching and holding the chart scrubs through the hours', async ({ page, server }) => {
   await overrideForecast(server, [CALM_HOURS]);
   await openPlanningScreen(page, 'plan');
-  await page.getByTestId('hour-chart').hover({ position: { x: 53, y: 100 } });
+  await page.getByTestId('hour-chart').hover({ position: { x: 41, y: 100 } });
   await page.mouse.down();
   await expect(page.getByTestId('hour-detail')).toContainText('10 AM fits');
 
-  await page.getByTestId('hour-chart').hover({ position: { x: 131, y: 100 } });
+  await page.getByTestId('hour-chart').hover({ position: { x: 119, y: 100 } });
 
   await expect(page.getByTestId('hour-detail')).toContainText('1 PM fits');
 });
@@ -106,5 +106,5 @@ test('offline, past hours drop out of Plan', async ({ page, server, setTime }) =
   await setTime('2027-07-17T12:05-04:00');
 
   await expect(page.getByText('Offline', { exact: true }).filter({ visible: true })).toBeVisible();
-  await expect(page.getByRole('heading', { name: 'None in 48 hours' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'None in 48 h' })).toBeVisible();
 });

@@ -13,7 +13,7 @@ type Offset = { x: number; y: number };
 async function openSaved(page: Page) {
   await storeSavedBeaches(page, BEACH_IDS);
   await page.goto('/');
-  await expect(page.getByText(/^Waves: /)).toHaveCount(BEACH_IDS.length);
+  await expect(page.getByTestId('row-sources')).toHaveCount(BEACH_IDS.length);
 }
 
 /** Touches the center of `target`, holds for `holdMs`, moves by `offset` and lifts. */
@@ -51,7 +51,7 @@ test('a beach saved on its screen is listed with its values and window', async (
   await page.getByRole('button', { name: 'Back' }).click();
 
   const row = getSavedRow(page, JONES_BEACH_ID);
-  await expect(row).toContainText(/Water\d+\s°FWaves1\.6\sft/);
+  await expect(row).toContainText(/Water\d+\s°F.*agoWaves1\.6\sft.*ago/);
   await expect(row).toContainText('Fits now until 1 PM');
   await expect(page.getByTestId('next-window')).toContainText('Now until 1 PM');
   await expectAccessible(page);
@@ -109,13 +109,25 @@ test('two chosen beaches are compared side by side', async ({ page }) => {
   await openSaved(page);
 
   await page.getByRole('button', { name: 'Compare' }).click();
-  await page.getByRole('checkbox', { name: /Jones Beach/ }).click();
-  await page.getByRole('checkbox', { name: /Oak Street/ }).click();
+  await page.getByRole('checkbox', { name: /Waikiki/ }).click();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Compare 2 beaches' }).click();
 
   await expect(page.getByRole('group', { name: /^Jones Beach.*: (High|Low), / })).toBeVisible();
   await expect(page.getByRole('group', { name: /^Oak Street.*: No tides/ })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('on a Wednesday, two beaches are compared for Saturday', async ({ page, server, setTime }) => {
+  await setTime('2027-07-21T19:00-04:00');
+  await setFitRanges(server, JONES_BEACH_ID, []);
+  await setFitRanges(server, OAK_STREET_BEACH_ID, [['2027-07-24T10:00-05:00', '2027-07-24T14:00-05:00']]);
+  await page.goto(`/compare?beachIds=${JONES_BEACH_ID},${OAK_STREET_BEACH_ID}`);
+
+  await page.getByRole('radio', { name: 'Sat' }).click();
+
+  await expect(page.getByRole('group', { name: 'Oak Street Beach: 4 h, 10 AM–2 PM CDT' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Jones Beach: None' })).toBeVisible();
   await expectAccessible(page);
 });
 

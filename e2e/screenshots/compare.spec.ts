@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { getAllBeaches } from '../../src/catalog/beaches';
 import { JONES_BEACH_ID, OAK_STREET_BEACH_ID, WAIKIKI_BEACH_ID } from '../support/beaches';
 import { expect, setAirplaneMode, test } from '../support/fixtures';
@@ -8,6 +10,12 @@ import { captureScreen } from '../support/screenshots';
 const BEACH_IDS = [LONG_BEACH_ID, JONES_BEACH_ID, OAK_STREET_BEACH_ID, WAIKIKI_BEACH_ID];
 const TWO_BEACH_URL = `/compare?beachIds=${LONG_BEACH_ID},${WAIKIKI_BEACH_ID}`;
 
+async function selectDay(page: Page, dayName: string) {
+  await page.getByRole('radio', { name: dayName }).click();
+  await expect(page.getByText('Air, daytime high')).toBeVisible();
+  await expect(page.getByTestId('skeleton').filter({ visible: true })).toHaveCount(0);
+}
+
 test('choosing, then three and four beaches', async ({ page, server }) => {
   await setFitRanges(server, LONG_BEACH_ID, [['2027-07-17T13:00Z', '2027-07-17T17:00Z']]);
   await setFitRanges(server, JONES_BEACH_ID, [['2027-07-18T13:00Z', '2027-07-18T16:00Z']]);
@@ -15,7 +23,7 @@ test('choosing, then three and four beaches', async ({ page, server }) => {
   await server.api.post(`/dev/providers/beaches/${JONES_BEACH_ID}/alerts`, { data: { durationHours: 30 } });
   await storeSavedBeaches(page, BEACH_IDS);
   await page.goto('/compare');
-  for (const index of [0, 1, 2]) await page.getByRole('checkbox').nth(index).click();
+  await page.getByRole('checkbox', { name: /Waikiki/ }).click();
   await captureScreen(page, 'compare-choose');
 
   await page.getByRole('button', { name: 'Compare 3 beaches' }).click();
@@ -25,6 +33,15 @@ test('choosing, then three and four beaches', async ({ page, server }) => {
   await page.goto(`/compare?beachIds=${BEACH_IDS.join(',')}`);
   await expect(page.getByRole('group', { name: /HST/ }).first()).toBeVisible();
   await captureScreen(page, 'compare-four');
+
+  await selectDay(page, 'Tue');
+  await captureScreen(page, 'compare-four-day');
+});
+
+test('two beaches on a later day', async ({ page }) => {
+  await page.goto(`/compare?beachIds=${LONG_BEACH_ID},${JONES_BEACH_ID}`);
+  await selectDay(page, 'Sun');
+  await captureScreen(page, 'compare-day');
 });
 
 test('too few saved beaches', async ({ page }) => {

@@ -10,6 +10,7 @@ import {
 } from '../support/planning';
 import { captureScreen } from '../support/screenshots';
 
+const OLD_ORCHARD_BEACH_ID = 'me417497';
 const FORECAST_URL = `/beaches/${JONES_BEACH_ID}/forecast`;
 
 async function captureBothViews(page: Page, suffix: string) {
@@ -39,6 +40,12 @@ test('forecast with failed waves and a failed tide day', async ({ page, server }
 test('forecast on the Great Lakes', async ({ page }) => {
   await openPlanningScreen(page, 'forecast', OAK_STREET_BEACH_ID);
   await captureBothViews(page, '-great-lakes');
+});
+
+test('forecast in a Maine winter', async ({ page, setTime }) => {
+  await setTime('2027-01-13T15:20-05:00');
+  await openPlanningScreen(page, 'forecast', OLD_ORCHARD_BEACH_ID);
+  await captureBothViews(page, '-winter');
 });
 
 test('your week without a stretch', async ({ page, server }) => {

@@ -35,7 +35,7 @@ test('plan with warnings and custom limits', async ({ page, server }) => {
   await openPlanningScreen(page, 'plan');
   await dragLimitTo(page, 'Max wind', '10 mph');
   await page.mouse.up();
-  await page.getByTestId('hour-chart').click({ position: { x: 183, y: 100 } });
+  await page.getByTestId('hour-chart').click({ position: { x: 171, y: 100 } });
   await captureScreen(page, 'plan-warnings');
 });
 

@@ -1,8 +1,7 @@
-import { getAllBeaches } from '../../src/catalog/beaches';
 import { JONES_BEACH_ID, OAK_STREET_BEACH_ID, WAIKIKI_BEACH_ID } from '../support/beaches';
 import type { DevServer } from '../support/devServer';
 import { expect, setAirplaneMode, test } from '../support/fixtures';
-import { failWaveProviders } from '../support/planning';
+import { failWaveProviders, LONGEST_NAME_BEACH_ID } from '../support/planning';
 import { getSavedRow, LONG_BEACH_ID, setFitRanges, storeSavedBeaches } from '../support/savedBeaches';
 import { captureScreen } from '../support/screenshots';
 
@@ -26,7 +25,7 @@ test('loaded, then edited', async ({ page, server }) => {
   await arrangeMixedDay(server);
   await storeSavedBeaches(page, BEACH_IDS);
   await page.goto('/');
-  await expect(page.getByText(/^Water: /)).toHaveCount(4);
+  await expect(page.getByTestId('row-sources')).toHaveCount(4);
   await captureScreen(page, 'saved');
 
   await page.getByRole('button', { name: 'Edit saved beaches' }).click();
@@ -46,7 +45,7 @@ test('no window', async ({ page, server }) => {
   await setFitRanges(server, LONG_BEACH_ID, []);
   await storeSavedBeaches(page, [LONG_BEACH_ID]);
   await page.goto('/');
-  await expect(page.getByText('None in the next 48 h')).toBeVisible();
+  await expect(page.getByText('None in 48 h')).toBeVisible();
   await captureScreen(page, 'saved-no-window');
 });
 
@@ -70,7 +69,7 @@ test('offline with stored values, which then turn stale', async ({ page, server,
   await arrangeMixedDay(server);
   await storeSavedBeaches(page, [LONG_BEACH_ID, WAIKIKI_BEACH_ID]);
   await page.goto('/');
-  await expect(page.getByText(/^Water: /)).toHaveCount(2);
+  await expect(page.getByTestId('row-sources')).toHaveCount(2);
   await setAirplaneMode(page, true);
   await expect(page.getByText('Offline', { exact: true })).toBeVisible();
   await captureScreen(page, 'saved-offline');
@@ -89,9 +88,8 @@ test('offline without stored values', async ({ page }) => {
 });
 
 test('the longest name, and a beach that the catalog lacks', async ({ page }) => {
-  const [longest] = [...getAllBeaches()].sort((first, second) => second.name.length - first.name.length);
-  await storeSavedBeaches(page, [longest!.id, 'zz000000']);
+  await storeSavedBeaches(page, [LONGEST_NAME_BEACH_ID, 'zz000000']);
   await page.goto('/');
-  await expect(page.getByText(/^Waves: /)).toBeVisible();
+  await expect(page.getByTestId('row-sources')).toBeVisible();
   await captureScreen(page, 'saved-long-name');
 });

@@ -1,6 +1,5 @@
 import { expect, type Page } from '@playwright/test';
 
-
 import { JONES_BEACH_ID } from './beaches';
 import type { DevServer } from './devServer';
 import { getAllBeaches } from '../../src/catalog/beaches';

@@ -3,7 +3,6 @@ import type { Locator, Page } from '@playwright/test';
 import type { DevServer } from './devServer';
 import { createDefaultPreferences, DEFAULT_ALERT_TIME } from '../../src/preferences/model';
 
-
 export const LONG_BEACH_ID = 'ny962496';
 
 /** Gives the device these saved beaches before its first launch. */

@@ -1,19 +1,30 @@
-export type Note<Item> = {
-  key: string;
-  item: Item;
-  /** The beaches to which `item` applies, by name. Undefined if it applies to every entry. */
-  subject: string | undefined;
-};
+import type { WindowWarning } from '@/notices/windowWarnings';
+import { findSharedWarnings, includesWarning } from '@/planner/warnings';
+import { formatOrigin } from '@/readings/Provenance';
+import { formatAge } from '@/time/durations';
 
-/** Lists each distinct item once, so that what several columns share takes one line under them. */
-export function groupNotes<Item>(
-  entries: { name: string; items: Item[] }[],
-  getKey: (item: Item) => string,
-): Note<Item>[] {
-  const itemsByKey = new Map(entries.flatMap(({ items }) => items).map((item) => [getKey(item), item]));
-  return [...itemsByKey].map(([key, item]) => {
-    const owners = entries.filter(({ items }) => items.some((each) => getKey(each) === key));
-    const names = owners.map(({ name }) => name).join('; ');
-    return { key, item, subject: owners.length === entries.length ? undefined : names };
-  });
+import type { Origin } from './cell';
+import { formatDistinctName } from './names';
+import type { Column } from './rows';
+
+/** What a row's values have in common at `now`: kind, source and age (`all`), the first two, or nothing. */
+export function compareOrigins(origins: Origin[], now: number): 'all' | 'source' | 'nothing' {
+  if (new Set(origins.map(formatOrigin)).size !== 1) return 'nothing';
+  const ages = origins.map(({ observedAt }) => formatAge(Date.parse(observedAt), now));
+  return new Set(ages).size === 1 ? 'all' : 'source';
+}
+
+/** A row's warnings: first those of all beaches, then each beach's own. A column is too narrow for them. */
+export function listWarningNotes(columns: Column[]): { subject: string; warnings: WindowWarning[] }[] {
+  const beaches = columns.map(({ beach }) => beach);
+  const sharedWarnings = findSharedWarnings(columns.map(({ cell }) => cell?.warnings ?? []));
+  const beachNotes = columns.map(({ beach, cell }) => ({
+    subject: formatDistinctName(beach, beaches),
+    warnings: (cell?.warnings ?? []).filter(({ label }) => !includesWarning(sharedWarnings, label)),
+  }));
+  const sharedNote = {
+    subject: columns.length === 2 ? 'Both beaches' : 'All beaches',
+    warnings: sharedWarnings,
+  };
+  return [sharedNote, ...beachNotes].filter(({ warnings }) => warnings.length > 0);
 }

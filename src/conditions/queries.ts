@@ -1,20 +1,17 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
-import { type BeachQueryOptions, createBeachQuery } from '@/api/beachQuery';
+import { type BeachQueryOptions, createBeachQuery, useScreenQuery } from '@/api/beachQuery';
 import { useApi } from '@/api/client';
-import { REFRESH_INTERVAL_MS } from '@/api/queryClient';
+import { getRefreshIntervalMs } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 
-/** How soon to ask again while the server is still fetching a value, such as a satellite estimate. */
-const PENDING_REFRESH_INTERVAL_MS = 5000;
+import { mergeReadings, mergeSeries } from './mergeReplies';
 
 export type ConditionsQuery = UseQueryResult<Schemas['Conditions']>;
 
-function getRefreshInterval(sources: Schemas['Provenance'][]): number {
-  return sources.some(({ status }) => status === 'pending')
-    ? PENDING_REFRESH_INTERVAL_MS
-    : REFRESH_INTERVAL_MS;
+function isPending({ status }: Schemas['Provenance']): boolean {
+  return status === 'pending';
 }
 
 export function createConditionsQuery(
@@ -22,8 +19,8 @@ export function createConditionsQuery(
   beachId: string,
 ): BeachQueryOptions<Schemas['Conditions']> {
   return {
-    ...createBeachQuery(api, beachId, 'conditions'),
-    refetchInterval: ({ state }) => getRefreshInterval(state.data?.readings ?? []),
+    ...createBeachQuery(api, beachId, 'conditions', mergeReadings),
+    refetchInterval: ({ state }) => getRefreshIntervalMs(state, ({ readings }) => readings.some(isPending)),
   };
 }
 
@@ -32,15 +29,16 @@ export function createForecastQuery(
   beachId: string,
 ): BeachQueryOptions<Schemas['Forecast']> {
   return {
-    ...createBeachQuery(api, beachId, 'forecast'),
-    refetchInterval: ({ state }) => getRefreshInterval(Object.values(state.data?.series ?? {})),
+    ...createBeachQuery(api, beachId, 'forecast', mergeSeries),
+    refetchInterval: ({ state }) =>
+      getRefreshIntervalMs(state, ({ series }) => Object.values(series).some(isPending)),
   };
 }
 
 export function useConditions(beachId: string): ConditionsQuery {
-  return useQuery(createConditionsQuery(useApi(), beachId));
+  return useScreenQuery(createConditionsQuery(useApi(), beachId));
 }
 
 export function useForecast(beachId: string): UseQueryResult<Schemas['Forecast']> {
-  return useQuery(createForecastQuery(useApi(), beachId));
+  return useScreenQuery(createForecastQuery(useApi(), beachId));
 }

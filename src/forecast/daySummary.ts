@@ -19,6 +19,11 @@ function calculateMean(values: (number | null)[]): number | null {
   return knownValues.reduce((sum, value) => sum + value) / knownValues.length;
 }
 
+/** Where no model covers the water, the series is a satellite estimate of the present. */
+export function hasWaterForecast({ series: { waterTemp } }: Schemas['Forecast']): boolean {
+  return waterTemp.status === 'available' && !waterTemp.isSatelliteEstimate;
+}
+
 export function summarizeDay(day: LocalDay, forecastHours: Schemas['ForecastHour'][]): DaySummary {
   const hours = forecastHours.filter((hour) => isWithinRange(Date.parse(hour.time), day));
   return {

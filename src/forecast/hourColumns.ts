@@ -12,6 +12,14 @@ type HourColumn = {
   formatDetail: (hour: Hour, units: Units) => string | null;
 };
 
+/** The models give one chance for rain and snow together. At or below this air temperature, it may be either. */
+const MAX_SNOW_TEMP_F = 38;
+
+export function formatRainChance(chancePct: number | null, airTempF: number | null): string | null {
+  if (chancePct === null) return null;
+  return `${chancePct}% ${airTempF !== null && airTempF > MAX_SNOW_TEMP_F ? 'rain' : 'precip.'}`;
+}
+
 export const HOUR_COLUMNS: HourColumn[] = [
   {
     title: 'Waves',
@@ -28,7 +36,7 @@ export const HOUR_COLUMNS: HourColumn[] = [
   {
     title: 'Air',
     formatValue: (hour, units) => formatMeasurement(measureTemperature(hour.airTempF, units)),
-    formatDetail: ({ rainChancePct }) => (rainChancePct === null ? null : `${rainChancePct}% rain`),
+    formatDetail: ({ rainChancePct, airTempF }) => formatRainChance(rainChancePct, airTempF),
   },
 ];
 

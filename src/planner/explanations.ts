@@ -1,22 +1,6 @@
-import { millisecondsInHour } from 'date-fns/constants';
-
-import {
-  countDaysAhead,
-  formatClockLabel,
-  formatClockTime,
-  formatLocalDate,
-  getLocalHour,
-  getZoneAbbreviation,
-} from '@/time/localTime';
-
-import { type Fit, LIMIT_NAMES, type LimitName, type ValueName, type Verdict } from './fit';
+import { LIMIT_NAMES, type LimitName, type ValueName, type Verdict } from './fit';
 import type { RatedHour } from './timeline';
-
-const FIT_LABELS: Record<Fit, string> = {
-  fit: 'fits',
-  no_fit: 'doesn’t fit',
-  unknown: 'is not known',
-};
+import { capitalizeText, joinWords } from './words';
 
 const VALUE_NOUNS: Record<ValueName, string> = {
   wave: 'waves',
@@ -32,35 +16,6 @@ const LIMIT_SUBJECTS: Record<LimitName, string> = {
   onshore: 'Avoiding onshore wind',
   offshore: 'Avoiding offshore wind',
 };
-
-/** "a", "a and b" or "a, b and c". Hermes has no Intl.ListFormat. */
-export function joinWords(words: readonly string[], conjunction = 'and'): string {
-  return [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(` ${conjunction} `);
-}
-
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-function isRepeatedHour(start: number, timeZone: string): boolean {
-  const neighbors = [start - millisecondsInHour, start + millisecondsInHour];
-  return neighbors.some((time) => getLocalHour(time, timeZone) === getLocalHour(start, timeZone));
-}
-
-/** "3 PM". The two 1 AM hours at the end of daylight saving are "1 AM EDT" and "1 AM EST". */
-export function formatHourLabel(start: number, timeZone: string): string {
-  const label = formatClockLabel(start, timeZone);
-  return isRepeatedHour(start, timeZone) ? `${label} ${getZoneAbbreviation(start, timeZone)}` : label;
-}
-
-/** "3 PM doesn’t fit" or "Sun 9 AM fits". */
-export function formatHourVerdict({ start, fit }: RatedHour, now: number, timeZone: string): string {
-  const day = countDaysAhead(start, now, timeZone) === 0 ? '' : formatLocalDate(start, timeZone, 'EEE ');
-  const time = isRepeatedHour(start, timeZone)
-    ? formatHourLabel(start, timeZone)
-    : formatClockTime(start, timeZone);
-  return `${day}${time} ${FIT_LABELS[fit]}`;
-}
 
 function explainExcess(exceededLimits: LimitName[]): string | null {
   const nouns = exceededLimits
@@ -98,14 +53,14 @@ export function areAllUnknown(hours: readonly RatedHour[]): boolean {
 }
 
 /** Why `hours` hold no window: the limit that excludes the most hours, and how many are unknown. */
-export function explainNoWindow(hours: readonly RatedHour[]): string {
+export function explainNoWindow(hours: readonly RatedHour[], hoursNoun = 'hours'): string {
   if (areAllUnknown(hours)) return 'The forecast lacks values that your limits need.';
   const { name, hourCount } = findMostRestrictiveLimit(hours);
   const unknownCount = hours.filter(({ fit }) => fit === 'unknown').length;
   return [
     hourCount > 0
-      ? `${LIMIT_SUBJECTS[name]} rules out the most hours: ${hourCount} of ${hours.length}.`
-      : 'No two hours in a row fit.',
+      ? `${LIMIT_SUBJECTS[name]} rules out the most ${hoursNoun}: ${hourCount} of ${hours.length}.`
+      : `No two ${hoursNoun} in a row fit.`,
     unknownCount > 0 && `${unknownCount} ${unknownCount === 1 ? 'hour is' : 'hours are'} not known.`,
   ]
     .filter(Boolean)

@@ -38,7 +38,7 @@ export function formatLimit(key: NumericLimitKey, value: number, units: Units): 
 }
 
 /** "not onshore", "not offshore", "cross-shore only", or null without a direction limit. */
-export function formatDirectionLimit({ avoidOnshore, avoidOffshore }: Limits): string | null {
+function formatDirectionLimit({ avoidOnshore, avoidOffshore }: Limits): string | null {
   if (avoidOnshore && avoidOffshore) return 'cross-shore only';
   if (avoidOnshore) return 'not onshore';
   return avoidOffshore ? 'not offshore' : null;

@@ -23,3 +23,16 @@ export function listWindowWarnings(
       : uncheckedWarning;
   return [...warnings, thunderWarning, checkWarning].filter((warning) => warning !== null);
 }
+
+/** The warnings that are in every one of `warningLists`. */
+export function findSharedWarnings([firstList = [], ...otherLists]: WindowWarning[][]): WindowWarning[] {
+  return firstList.filter((warning) => otherLists.every((list) => includesWarning(list, warning.label)));
+}
+
+export function includesWarning(warnings: readonly WindowWarning[], label: string): boolean {
+  return warnings.some((warning) => warning.label === label);
+}
+
+export function getHighestTone(warnings: readonly WindowWarning[]): WindowWarning['tone'] {
+  return warnings.some(({ tone }) => tone === 'severe') ? 'severe' : 'notice';
+}

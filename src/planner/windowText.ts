@@ -7,11 +7,16 @@ import {
   getZoneSuffix,
   type TimeRange,
 } from '@/time/localTime';
-import { formatMeasurement, measureHeight, measureSpeed, type Units } from '@/units/measurements';
+import {
+  formatMeasurement,
+  measureHeight,
+  measureSpeed,
+  type Units,
+  UNKNOWN_TEXT,
+} from '@/units/measurements';
 
 import type { RatedHour } from './timeline';
-import { findMaximum } from './valueRange';
-import type { FitWindow } from './windows';
+import { findWindowPeaks, type FitWindow } from './windows';
 
 /** Midnight belongs to the day that it ends. */
 function endsOnLaterDay({ start, end }: TimeRange, timeZone: string): boolean {
@@ -40,20 +45,28 @@ export function formatHourRange(
   return `${isWithinPeriod ? startHour : startLabel}–${endLabel}${zoneSuffix}`;
 }
 
+/** "until 1 PM" or "until Sun 2 AM", for a window that has begun. */
+export function formatWindowEnd({ end }: TimeRange, now: number, timeZone: string): string {
+  return `until ${formatRangeEnd({ start: now, end }, timeZone)}${getZoneSuffix(end, timeZone)}`;
+}
+
 /** "Now until 1 PM" or "Today 9 AM–12 PM", with the zone when the phone is in another. */
 export function formatWindow(window: TimeRange, now: number, timeZone: string): string {
-  if (window.start <= now) {
-    const endLabel = formatRangeEnd({ start: now, end: window.end }, timeZone);
-    return `Now until ${endLabel}${getZoneSuffix(window.end, timeZone)}`;
-  }
+  if (window.start <= now) return `Now ${formatWindowEnd(window, now, timeZone)}`;
   return `${formatDayName(window.start, now, timeZone)} ${formatHourRange(window, timeZone)}`;
 }
 
+/** The headline without a window. `knownHourCount` is how far ahead that can be claimed. */
+export function formatNoWindow(knownHourCount: number): string {
+  return knownHourCount === 0 ? UNKNOWN_TEXT : `None in ${knownHourCount} h`;
+}
+
 /** The highest waves and wind of `window`, formatted: { wave: "1.6 ft", wind: "6 mph" }. */
-export function formatWindowPeaks({ hours }: FitWindow, units: Units): { wave: string; wind: string } {
+export function formatWindowPeaks(window: FitWindow, units: Units): { wave: string; wind: string } {
+  const { waveHeightFt, windMph } = findWindowPeaks(window);
   return {
-    wave: formatMeasurement(measureHeight(findMaximum(hours.map((hour) => hour.waveHeightFt)), units)),
-    wind: formatMeasurement(measureSpeed(findMaximum(hours.map((hour) => hour.windMph)), units)),
+    wave: formatMeasurement(measureHeight(waveHeightFt, units)),
+    wind: formatMeasurement(measureSpeed(windMph, units)),
   };
 }
 

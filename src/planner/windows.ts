@@ -1,6 +1,7 @@
 import type { TimeRange } from '@/time/localTime';
 
 import type { RatedHour } from './timeline';
+import { findMaximum } from './valueRange';
 
 const MIN_WINDOW_HOUR_COUNT = 2;
 
@@ -22,9 +23,13 @@ export function findWindows(hours: readonly RatedHour[]): FitWindow[] {
   return runs.filter((run) => run.hours.length >= MIN_WINDOW_HOUR_COUNT);
 }
 
-/** The first window among the daylight hours. One that continues into the night ends at sunset. */
+/** The windows among the daylight hours. One that continues into the night ends at sunset. */
+export function findDaylightWindows(hours: readonly RatedHour[]): FitWindow[] {
+  return findWindows(hours.filter((hour) => hour.isDaylight));
+}
+
 export function findNextDaylightWindow(hours: readonly RatedHour[]): FitWindow | undefined {
-  return findWindows(hours.filter((hour) => hour.isDaylight))[0];
+  return findDaylightWindows(hours)[0];
 }
 
 /** The window to lead with: the next one in daylight, otherwise the next one at any time. */
@@ -35,4 +40,12 @@ export function findNextWindow(hours: readonly RatedHour[]): FitWindow | undefin
 /** Whether `window` lacks two consecutive hours of daylight. */
 export function isAfterDark(window: FitWindow): boolean {
   return findNextDaylightWindow(window.hours) === undefined;
+}
+
+/** The highest waves and wind of `window`. */
+export function findWindowPeaks({ hours }: FitWindow): Pick<RatedHour, 'waveHeightFt' | 'windMph'> {
+  return {
+    waveHeightFt: findMaximum(hours.map((hour) => hour.waveHeightFt)),
+    windMph: findMaximum(hours.map((hour) => hour.windMph)),
+  };
 }

@@ -26,7 +26,30 @@ export type ProvenanceProps = {
   layout?: 'card' | 'line' | 'column';
 };
 
-/** The kind, source and age of a reading. The age advances, and turns stale, while it is on screen. */
+/** "Observed, NOAA NDBC": for a layout that shows the age apart, with ReadingAge. */
+export function formatOrigin({ kind, source }: Pick<ProvenanceProps, 'kind' | 'source'>): string {
+  return `${KIND_LABELS[kind]}, ${source}`;
+}
+
+type ReadingAgeProps = Pick<ProvenanceProps, 'kind' | 'observedAt'> & { canWrap?: boolean };
+
+/** The age of a reading. It advances, and turns stale, while it is on screen. */
+export function ReadingAge({ kind, observedAt, canWrap }: ReadingAgeProps): ReactNode {
+  const now = useNow();
+  const observedTime = Date.parse(observedAt);
+  const age = formatAge(observedTime, now).replaceAll(' ', canWrap ? ' ' : '\u00A0');
+  return isStale(kind, observedTime, now) ? (
+    <Text variant="captionStrong" color="notice">
+      {age}, stale
+    </Text>
+  ) : (
+    <Text variant="caption" color="textSecondary">
+      {age}
+    </Text>
+  );
+}
+
+/** The kind, source and age of a reading. */
 export function Provenance({
   kind,
   source,
@@ -34,24 +57,13 @@ export function Provenance({
   subject,
   layout = 'card',
 }: ProvenanceProps): ReactNode {
-  const now = useNow();
-  const observedTime = Date.parse(observedAt);
   const separator = layout === 'column' ? '\n' : ' · ';
   const parts = layout === 'card' ? [source] : [KIND_LABELS[kind], source];
-  // No-break spaces keep the age on one line.
-  const age = formatAge(observedTime, now).replaceAll(' ', '\u00A0');
-
   const text = (
     <Text variant="caption" color="textSecondary" style={layout === 'card' && styles.cardText}>
       {subject && `${subject}: `}
       {parts.join(separator) + separator}
-      {isStale(kind, observedTime, now) ? (
-        <Text variant="captionStrong" color="notice">
-          {age}, stale
-        </Text>
-      ) : (
-        age
-      )}
+      <ReadingAge kind={kind} observedAt={observedAt} canWrap={layout === 'column'} />
     </Text>
   );
   if (layout !== 'card') return text;

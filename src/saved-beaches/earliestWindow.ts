@@ -1,5 +1,5 @@
 import type { Beach } from '@/catalog/beaches';
-import type { Outlook } from '@/compare/outlook';
+import type { Outlook } from '@/planner/outlook';
 import { findNextDaylightWindow, type FitWindow } from '@/planner/windows';
 import type { BeachSummary } from '@/summaries/summary';
 

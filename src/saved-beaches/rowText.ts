@@ -1,10 +1,10 @@
-import { countKnownHours } from '@/compare/outlook';
 import { getActiveNotices } from '@/notices/activeNotices';
 import { formatNoticeLabel, getNoticeTone } from '@/notices/presentation';
 import type { NoticeSet } from '@/notices/types';
 import type { WindowWarning } from '@/notices/windowWarnings';
+import { countKnownHours } from '@/planner/outlook';
 import { getUpcomingRange, type RatedHour } from '@/planner/timeline';
-import { listWindowWarnings } from '@/planner/warnings';
+import { includesWarning, listWindowWarnings } from '@/planner/warnings';
 import { type FitWindow, isAfterDark } from '@/planner/windows';
 import { formatWindow } from '@/planner/windowText';
 
@@ -33,6 +33,6 @@ export function listRowWarnings(
   const { currentRisk } = getActiveNotices(notices, now);
   if (!currentRisk || currentRisk.severity === 'low') return warnings;
   const label = formatNoticeLabel(currentRisk);
-  if (warnings.some((warning) => warning.label === label)) return warnings;
+  if (includesWarning(warnings, label)) return warnings;
   return [{ label: `${label} now`, tone: getNoticeTone(currentRisk) }, ...warnings];
 }

@@ -8,7 +8,7 @@ import { showToast } from '@/ui/toast';
  * Returns a function that opens the share sheet with the beach's name, the given lines, the non-safety
  * note and a link to the beach, or to one of its screens.
  */
-export function useShareBeach(beach: Beach): (lines: string[], screen?: 'plan' | 'forecast') => void {
+export function useShareBeach(beach: Beach): (lines: string[], screen?: 'plan' | 'week') => void {
   const { dialogs } = useServices();
   return (lines, screen) => {
     const text = [

@@ -5,13 +5,11 @@ import { Banner } from '@/ui/Banner';
 import { icons } from '@/ui/icons';
 import { TextButton } from '@/ui/TextButton';
 
-import type { SummaryState, useSummaryRefresh } from './hooks/useSummaries';
+type RefreshFailureProps = { refresh: { isFetching: boolean; refetch: () => unknown } };
 
-type RefreshFailureProps = { states: SummaryState[]; refresh: ReturnType<typeof useSummaryRefresh> };
-
-/** Shows while earlier values stand in for a request that the server refused. Offline has its own banner. */
-export function RefreshFailure({ states, refresh }: RefreshFailureProps): ReactNode {
-  if (useIsOffline() || !states.some(({ summary, isError }) => summary && isError)) return null;
+/** Says that earlier values stand in for a request that the server refused. Offline has its own banner. */
+export function RefreshFailure({ refresh }: RefreshFailureProps): ReactNode {
+  if (useIsOffline()) return null;
   return (
     <Banner
       icon={icons.warning}

@@ -1,16 +1,12 @@
 import type { Schemas } from '@/api/types';
+import { isUnanswered } from '@/conditions/mergeReplies';
 
 export type BeachSummary = Schemas['BeachSummary'];
 
 const SHOWN_METRICS: Schemas['Metric'][] = ['water_temp', 'wave_height', 'wind_speed'];
 
-/** Whether the source gave no answer, as opposed to answering that it has no value. */
-export function isUnanswered({ status }: Schemas['Provenance']): boolean {
-  return status === 'failed' || status === 'pending';
-}
-
 /** Whether the hours lack waves or wind because a source gave no answer. */
-export function isForecastUnanswered({ series }: BeachSummary): boolean {
+export function isForecastUnanswered({ series }: Pick<BeachSummary, 'series'>): boolean {
   return [series.waveHeight, series.windSpeed, series.windGust].some(isUnanswered);
 }
 

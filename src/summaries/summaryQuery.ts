@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 import DataLoader from 'dataloader';
 
 import type { BeachQueryOptions } from '@/api/beachQuery';
-import { createBeachQueryKey, REFRESH_INTERVAL_MS } from '@/api/queryClient';
+import { createBeachQueryKey, getRefreshIntervalMs } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
 
 import { mergeSummaries } from './mergeSummaries';
@@ -13,7 +13,6 @@ export type SummaryResult = Schemas['BeachSummaryResult'];
 const MAX_BATCH_SIZE = 50;
 /** Queries start as their stored copies are read, one by one. This delay gathers them into one batch. */
 const BATCH_DELAY_MS = 50;
-const PENDING_REFRESH_INTERVAL_MS = 2000;
 
 const loadersByApi = new WeakMap<AxiosInstance, DataLoader<string, SummaryResult>>();
 
@@ -50,7 +49,6 @@ export function createSummaryQuery(api: AxiosInstance, beachId: string): BeachQu
       const cachedSummary = client.getQueryData<SummaryResult>(queryKey)?.summary ?? null;
       return { ...result, summary: mergeSummaries(cachedSummary, result.summary) };
     },
-    refetchInterval: ({ state }) =>
-      state.data?.status === 'pending' && !state.error ? PENDING_REFRESH_INTERVAL_MS : REFRESH_INTERVAL_MS,
+    refetchInterval: ({ state }) => getRefreshIntervalMs(state, ({ status }) => status === 'pending'),
   };
 }

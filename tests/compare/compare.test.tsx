@@ -1,12 +1,20 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { getAllBeaches } from '@/catalog/beaches';
-import { renderWithSaved } from '@/tests/saved-beaches/support';
+import { advanceTime, renderWithSaved } from '@/tests/saved-beaches/support';
 import { createNotices, createSummary, serveSummaries, SURF_ADVISORY } from '@/tests/summaries/replies';
 import { mockServer } from '@/tests/support/renderApp';
-import { createReadings, JONES_BEACH_ID, NO_VALUE, OAK_STREET_BEACH_ID } from '@/tests/support/replies';
+import {
+  createForecast,
+  createReadings,
+  JONES_BEACH_ID,
+  NO_VALUE,
+  OAK_STREET_BEACH_ID,
+} from '@/tests/support/replies';
 
 const COMPARISON_URL = `/compare?beachIds=${JONES_BEACH_ID},${OAK_STREET_BEACH_ID}`;
+
+const getWaterCell = (beachId: string) => within(screen.getAllByTestId(`cell-${beachId}`)[0]);
 
 describe('choosing beaches', () => {
   const beachIds = getAllBeaches()
@@ -40,6 +48,12 @@ describe('choosing beaches', () => {
 
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(4);
     expect(await screen.findByText(/up to 4 beaches/)).toBeOnTheScreen();
+  });
+
+  test('up to four saved beaches start selected', async () => {
+    await renderWithSaved(beachIds.slice(0, 3), '/compare');
+
+    expect(screen.getByRole('button', { name: 'Compare 3 beaches' })).toBeEnabled();
   });
 
   test('a single saved beach gets a prompt to save another', async () => {
@@ -86,13 +100,22 @@ describe('the comparison', () => {
     expect(screen.getByLabelText('Jones Beach: Not known')).toBeOnTheScreen();
   });
 
-  test('names the beach of each source where they differ', async () => {
+  test('puts each source under its value where they differ', async () => {
     await renderComparison({
       readings: createReadings({ water_temp: { kind: 'observed', source: 'NOAA NDBC' } }),
     });
 
-    expect(screen.getByText('Jones Beach: Observed · NOAA NDBC · 3 h ago')).toBeOnTheScreen();
-    expect(screen.getByText('Oak Street Beach: Modeled · Open-Meteo · 3 h ago')).toBeOnTheScreen();
+    expect(getWaterCell(JONES_BEACH_ID).getByText('Observed NOAA NDBC 3 h ago')).toBeOnTheScreen();
+    expect(getWaterCell(OAK_STREET_BEACH_ID).getByText('Modeled Open-Meteo 3 h ago')).toBeOnTheScreen();
+  });
+
+  test('puts only the age under a value where the sources are the same', async () => {
+    await renderComparison({
+      readings: createReadings({ water_temp: { observedAt: '2027-07-17T12:41:00Z' } }),
+    });
+
+    expect(getWaterCell(JONES_BEACH_ID).getByText('1 h ago')).toBeOnTheScreen();
+    expect(screen.getByText('Modeled, Open-Meteo')).toBeOnTheScreen();
   });
 
   test('names the beach whose window overlaps an alert', async () => {
@@ -109,5 +132,40 @@ describe('the comparison', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
     expect(await screen.findByLabelText('Jones Beach: 72°F')).toBeOnTheScreen();
+  });
+});
+
+describe('a later day', () => {
+  /** Index 72 is the first hour of Tuesday at Jones Beach. */
+  async function renderTuesday(getOverrides: Parameters<typeof createForecast>[0]) {
+    serveSummaries();
+    mockServer.onGet(`/beaches/${JONES_BEACH_ID}/forecast`).reply(200, createForecast(getOverrides));
+    mockServer.onGet(`/beaches/${OAK_STREET_BEACH_ID}/forecast`).reply(200, createForecast());
+    await renderWithSaved([], COMPARISON_URL);
+    fireEvent.press(screen.getByRole('radio', { name: 'Tue' }));
+    await advanceTime(100);
+  }
+
+  test('shows the daylight windows, waves, wind and air', async () => {
+    await renderTuesday((index) => ({ waveHeightFt: [82, 83, 84].includes(index) ? 2 : 4 }));
+
+    expect(screen.getAllByLabelText(/^Jones Beach: /).map(({ props }) => props['aria-label'])).toEqual([
+      expect.stringMatching(/^Jones Beach: 3 h, 10 AM–1 PM/),
+      'Jones Beach: 2.0–4.0 ft',
+      'Jones Beach: 8 mph, Gusts 13',
+      'Jones Beach: 79°F, 10% rain',
+    ]);
+  });
+
+  test('carries the thunderstorms of that day', async () => {
+    await renderTuesday((index) => ({ thunder: index === 86 }));
+
+    expect(screen.getByText('Jones Beach: Thunderstorms forecast')).toBeOnTheScreen();
+  });
+
+  test('does not rule out a window while a daylight hour is unknown', async () => {
+    await renderTuesday((index) => ({ waveHeightFt: index === 86 ? null : 4 }));
+
+    expect(screen.getByLabelText('Jones Beach: Not known')).toBeOnTheScreen();
   });
 });

@@ -38,6 +38,13 @@ describe('7 days', () => {
     expect(screen.getAllByText('High rip current risk')).toHaveLength(1);
   });
 
+  test('an alert shows only on the days that it overlaps', async () => {
+    await renderPlanning('forecast', { notices: createNotices([createAlert()]) });
+
+    expect(await getDay('2027-07-17').findByText('High Surf Advisory')).toBeOnTheScreen();
+    expect(screen.getAllByText('High Surf Advisory')).toHaveLength(1);
+  });
+
   test('a failed check of the risk is stated', async () => {
     await renderPlanning('forecast', { notices: null });
 
@@ -62,6 +69,14 @@ describe('7 days', () => {
         '9 AM. Waves 2.0 ft, 8 s. Wind 8 mph SSW, gusts 13 mph. Air 79°F, 10% rain. Thunderstorms forecast',
       ),
     ).toBeOnTheScreen();
+  });
+
+  test('precipitation in freezing air is not called rain', async () => {
+    await renderPlanning('forecast', { forecast: createForecast(() => ({ airTempF: 20 })) });
+
+    await press('button', /^Today/);
+
+    expect(screen.getByLabelText(/^9 AM.*Air 20°F, 10% precip/)).toBeOnTheScreen();
   });
 
   test('a retry that fails again keeps the day marked as missing', async () => {
@@ -97,13 +112,8 @@ describe('7 days', () => {
 });
 
 describe('Your week', () => {
-  async function renderYourWeek(replies: Parameters<typeof renderPlanning>[1]) {
-    await renderPlanning('forecast', replies);
-    await press('radio', 'Your week');
-  }
-
   test('lists two-hour stretches with their conditions and tide', async () => {
-    await renderYourWeek({ forecast: createForecastWithFitHours(10, 11, 12, 13, 14) });
+    await renderPlanning('week', { forecast: createForecastWithFitHours(10, 11, 12, 13, 14) });
 
     const rows = screen.getAllByTestId('window-row');
     expect(rows).toHaveLength(2);
@@ -112,7 +122,7 @@ describe('Your week', () => {
   });
 
   test('shows stretches after dark only on request', async () => {
-    await renderYourWeek({ forecast: createForecastWithFitHours(10, 11, 21, 22) });
+    await renderPlanning('week', { forecast: createForecastWithFitHours(10, 11, 21, 22) });
     expect(screen.queryByText('9–11 PM')).not.toBeOnTheScreen();
 
     await press('button', '1 more after dark');
@@ -120,25 +130,58 @@ describe('Your week', () => {
     expect(screen.getByText('9–11 PM')).toBeOnTheScreen();
   });
 
-  test('marks only the stretches that an alert overlaps', async () => {
-    await renderYourWeek({
+  test('marks only the days whose stretches an alert overlaps', async () => {
+    await renderPlanning('week', {
       forecast: createForecastWithFitHours(10, 11, 34, 35),
       notices: createNotices([createAlert()]),
     });
 
-    const [todayRow, tomorrowRow] = screen.getAllByTestId('window-row');
-    expect(todayRow).toHaveTextContent(/High Surf Advisory/);
-    expect(tomorrowRow).not.toHaveTextContent(/High Surf Advisory/);
+    const [todayList, tomorrowList] = screen.getAllByTestId('window-list');
+    expect(todayList).toHaveTextContent(/High Surf Advisory/);
+    expect(tomorrowList).not.toHaveTextContent(/High Surf Advisory/);
+  });
+
+  test('states a warning once for a day if it holds for all its stretches', async () => {
+    await renderPlanning('week', { forecast: createForecastWithFitHours(10, 11, 12, 13), notices: null });
+
+    expect(await screen.findAllByText('Couldn’t check official notices')).toHaveLength(1);
+  });
+
+  test('puts a warning on its own stretch if it does not hold for the others', async () => {
+    const forecast = createForecast((index) => ({ thunder: index === 11 }));
+    await renderPlanning('week', { forecast });
+
+    const [firstRow, secondRow] = screen.getAllByTestId('window-row');
+    expect(firstRow).not.toHaveTextContent(/Thunderstorms forecast/);
+    expect(secondRow).toHaveTextContent(/Thunderstorms forecast/);
+  });
+
+  test('says why a day has no stretch in daylight', async () => {
+    await renderPlanning('week', { forecast: createForecast((index) => ({ windMph: index < 24 ? 20 : 8 })) });
+
+    expect(
+      screen.getByText('Your wind limit rules out the most daylight hours: 11 of 11.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('shares a tapped stretch with a link to Your week', async () => {
+    const { services } = await renderPlanning('week', { forecast: createForecastWithFitHours(10, 11) });
+
+    await press('button', /^10 AM–12 PM/);
+
+    expect(services.dialogs.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(/beaches\/ny556753\/week$/),
+    );
   });
 
   test('describes each row of the grid to a screen reader', async () => {
-    await renderYourWeek({ forecast: createForecastWithFitHours(34, 35, 36) });
+    await renderPlanning('week', { forecast: createForecastWithFitHours(34, 35, 36) });
 
     expect(screen.getByLabelText('Tomorrow: 3 of 24 hours fit, 10 AM–1 PM')).toBeOnTheScreen();
   });
 
   test('names the limit that excludes the most hours when nothing fits', async () => {
-    await renderYourWeek({ forecast: createForecast(() => ({ gustMph: 25 })) });
+    await renderPlanning('week', { forecast: createForecast(() => ({ gustMph: 25 })) });
 
     expect(screen.getByText('Your gust limit rules out the most hours: 159 of 159.')).toBeOnTheScreen();
   });

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
+import { REFRESH_INTERVAL_MS } from '@/api/queryClient';
 import { updateLimits, updateUnits } from '@/preferences/actions';
 import { userDataState } from '@/preferences/store';
 import { createAlert, createNotices, createRisk } from '@/tests/notices/replies';
-import { createForecast, createProvenance } from '@/tests/support/replies';
+import { mockServer } from '@/tests/support/renderApp';
+import { createForecast, createProvenance, JONES_BEACH_ID } from '@/tests/support/replies';
 
 import { createForecastWithFitHours, renderPlanning } from './renderPlanning';
 
@@ -67,6 +69,14 @@ describe('the next window', () => {
     );
   });
 
+  test('is ruled out only for the hours that are known', async () => {
+    await renderPlanning('plan', {
+      forecast: createForecast((index) => ({ waveHeightFt: index < 19 ? 5 : null })),
+    });
+
+    expect(getNextWindow().getByText('None in 10 h')).toBeOnTheScreen();
+  });
+
   test('gives way to the most restrictive limit when there is none', async () => {
     await renderPlanning('plan', { forecast: createForecastWithFitHours() });
 
@@ -91,7 +101,7 @@ describe('the chart', () => {
     await act(async () => updateUnits({ lengthUnit: 'meters' }));
 
     expect(screen.getByText('0.94 m')).toBeOnTheScreen();
-    expect(screen.getByText('Offshore waves up to 0.91 m', HIDDEN)).toBeOnTheScreen();
+    expect(screen.getAllByText('0.91 m', HIDDEN)).toHaveLength(2);
   });
 });
 
@@ -101,7 +111,7 @@ describe('the limits', () => {
 
     await fireWindSlider('valueChange', 7);
 
-    expect(screen.getByText('0 of 48 hours fit', HIDDEN)).toBeOnTheScreen();
+    expect(screen.getByText('0 h fit', HIDDEN)).toBeOnTheScreen();
     expect(userDataState.limits.maxWindMph).toBe(12);
   });
 
@@ -169,6 +179,19 @@ describe('the forecast’s state', () => {
 
     expect(screen.getByRole('button', { name: 'Retry waves' })).toBeOnTheScreen();
     expect(getNextWindow().getByText('Not known')).toBeOnTheScreen();
+  });
+
+  test('a refresh in which the waves fail keeps the loaded ones', async () => {
+    await renderPlanning('plan', { forecast: createForecastWithFitHours(14, 15) });
+    const failedForecast = createForecast(() => ({ waveHeightFt: null }));
+    failedForecast.series.waveHeight = createProvenance({ status: 'failed', observedAt: null });
+    const replyWithFailure = jest.fn(() => [200, failedForecast]);
+    mockServer.onGet(`/beaches/${JONES_BEACH_ID}/forecast`).reply(replyWithFailure);
+
+    await act(() => jest.advanceTimersByTimeAsync(REFRESH_INTERVAL_MS + 1000));
+
+    expect(replyWithFailure).toHaveBeenCalled();
+    expect(getNextWindow().getByText('Today 2–4 PM')).toBeOnTheScreen();
   });
 
   test('series from different sources have a source line each', async () => {

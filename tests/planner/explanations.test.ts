@@ -1,4 +1,5 @@
-import { explainNoWindow, explainVerdict, formatHourLabel } from '@/planner/explanations';
+import { explainNoWindow, explainVerdict } from '@/planner/explanations';
+import { formatHourLabel } from '@/planner/hourDescription';
 
 import { createRatedHour, DEFAULT_LIMITS, NEW_YORK, parseHours } from './hours';
 

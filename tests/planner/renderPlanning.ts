@@ -18,9 +18,9 @@ export function createForecastWithFitHours(...indexes: number[]) {
   return createForecast((index) => ({ waveHeightFt: indexes.includes(index) ? 2 : 3.1 }));
 }
 
-/** Renders Plan or Forecast at Jones Beach, and waits for the forecast. */
+/** Renders Plan, Forecast or Your week at Jones Beach, and waits for the forecast. */
 export async function renderPlanning(
-  screenName: 'plan' | 'forecast',
+  screenName: 'plan' | 'forecast' | 'week',
   { forecast = createForecast(), tides = createTides(), notices = createNotices(), now }: Replies = {},
 ) {
   for (const [resource, reply] of Object.entries({ forecast, tides, notices })) {

@@ -41,6 +41,7 @@ test('a row opens its beach', async () => {
   const { getPathname } = await renderWithSaved(BEACH_IDS);
 
   fireEvent.press(getRow(OAK_STREET_BEACH_ID).getByRole('button'));
+  await advanceTime(0);
 
   expect(getPathname()).toBe(`/beaches/${OAK_STREET_BEACH_ID}`);
 });

@@ -8,7 +8,13 @@ import {
   serveSummaries,
   SURF_ADVISORY,
 } from '@/tests/summaries/replies';
-import { createReadings, JONES_BEACH_ID, NO_VALUE, OAK_STREET_BEACH_ID } from '@/tests/support/replies';
+import {
+  createProvenance,
+  createReadings,
+  JONES_BEACH_ID,
+  NO_VALUE,
+  OAK_STREET_BEACH_ID,
+} from '@/tests/support/replies';
 
 import { getRow, renderWithSaved } from './support';
 
@@ -33,8 +39,10 @@ describe('a row', () => {
 
     expect(row.getByText('72 °F')).toBeOnTheScreen();
     expect(row.getByText('2.3 ft')).toBeOnTheScreen();
-    expect(row.getByText('Water: Observed · NOAA NDBC · 24 min ago')).toBeOnTheScreen();
-    expect(row.getByText('Waves: Modeled · Open-Meteo · 3 h ago')).toBeOnTheScreen();
+    expect(row.getByText('24 min ago')).toBeOnTheScreen();
+    expect(row.getByText('3 h ago')).toBeOnTheScreen();
+    expect(row.getByLabelText('Water: Observed, NOAA NDBC')).toBeOnTheScreen();
+    expect(row.getByLabelText('Waves: Modeled, Open-Meteo')).toBeOnTheScreen();
   });
 
   test('follows the chosen units', async () => {
@@ -69,11 +77,17 @@ describe('a row', () => {
     expect(row.getByText('No window in the next 10 h')).toBeOnTheScreen();
   });
 
-  test('marks an alert and names it with the window that it overlaps', async () => {
+  test('names an alert that overlaps its window', async () => {
     const row = await renderRow({ notices: createNotices([SURF_ADVISORY]) });
 
-    expect(row.getByText('1 alert')).toBeOnTheScreen();
     expect(row.getByText('High Surf Advisory')).toBeOnTheScreen();
+  });
+
+  test('marks an alert outside its window with a badge', async () => {
+    const laterAlert = { ...SURF_ADVISORY, starts: '2027-07-17T18:00:00Z' };
+    const row = await renderRow({ notices: createNotices([laterAlert]) });
+
+    expect(row.getByText('1 alert')).toBeOnTheScreen();
   });
 
   test('shows a current risk that ends before its window', async () => {
@@ -113,13 +127,22 @@ describe('the top card', () => {
   test('passes over a window at night', async () => {
     await renderRow({ hours: createHours((index) => index === 14 || index === 15) });
 
-    expect(getTopCard().getByText('None in the next 48 h')).toBeOnTheScreen();
+    expect(getTopCard().getByText('None in 48 h')).toBeOnTheScreen();
   });
 
   test('carries the warnings of its window', async () => {
     await renderRow({ notices: createNotices([SURF_ADVISORY]) });
 
     expect(getTopCard().getByText('High Surf Advisory')).toBeOnTheScreen();
+  });
+
+  test('says when its window rests on a stale forecast', async () => {
+    const { series } = createSummary();
+    await renderRow({
+      series: { ...series, windSpeed: createProvenance({ observedAt: '2027-07-16T07:41:00Z' }) },
+    });
+
+    expect(getTopCard().getByText('Stale forecast, 30 h ago')).toBeOnTheScreen();
   });
 
   test('does not claim that there is no window without a forecast', async () => {

@@ -53,13 +53,26 @@ test('a failed wind direction keeps the cached wind relation', () => {
   expect(mergeSummaries(createSummary(), received)?.windRelation).toBe('onshore');
 });
 
-test('a failed wave series keeps the cached hours with their sources', () => {
+test('a failed wave series keeps the cached waves, and takes the received wind', () => {
   const cached = createSummary();
-  const series = { ...createForecast().series, waveHeight: createProvenance({ status: 'failed' }) };
+  const received = createSummary({
+    hours: cached.hours.map((hour) => ({ ...hour, waveHeightFt: null, windMph: 30 })),
+    series: { ...cached.series, waveHeight: createProvenance({ status: 'failed', observedAt: null }) },
+  });
 
-  const merged = mergeSummaries(cached, createSummary({ hours: [], series }));
+  const merged = mergeSummaries(cached, received);
 
-  expect(merged).toMatchObject({ hours: cached.hours, series: cached.series });
+  expect(merged?.hours[0]).toMatchObject({ waveHeightFt: 2, windMph: 30 });
+  expect(merged?.series.waveHeight).toEqual(cached.series.waveHeight);
+});
+
+test('a failed series stays failed once the cached hours have all passed', () => {
+  const received = createSummary({
+    hours: createForecast(() => ({ waveHeightFt: null }), Date.parse('2027-08-01T00:00Z')).hours,
+    series: { ...createForecast().series, waveHeight: createProvenance({ status: 'failed' }) },
+  });
+
+  expect(mergeSummaries(createSummary(), received)?.series.waveHeight.status).toBe('failed');
 });
 
 test('a failed tide day keeps the cached day', () => {
@@ -73,5 +86,8 @@ test('a failed check keeps the cached alerts and still counts as failed', () => 
 
   const merged = mergeSummaries(cached, createSummary({ notices: createNotices([], FAILED_CHECK) }));
 
-  expect(merged?.notices).toEqual(createNotices([SURF_ADVISORY], FAILED_CHECK));
+  expect(merged?.notices).toMatchObject({
+    notices: [SURF_ADVISORY],
+    checks: { alert: { status: 'failed' } },
+  });
 });

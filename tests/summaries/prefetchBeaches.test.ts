@@ -1,8 +1,9 @@
 import { createApiClient } from '@/api/client';
 import { createQueryClient } from '@/api/queryClient';
 import { prefetchBeaches } from '@/summaries/prefetchBeaches';
+import { createNotices } from '@/tests/notices/replies';
 import { mockServer, NOW } from '@/tests/support/renderApp';
-import { createTides } from '@/tests/support/replies';
+import { createConditions, createForecast, createTides } from '@/tests/support/replies';
 
 const RESOURCES = ['notices', 'conditions', 'forecast', 'tides'];
 
@@ -30,7 +31,9 @@ beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
   mockServer.onGet(/\/unlisted\//).reply(404);
   mockServer.onGet(/\/tides$/).reply(200, createTides());
-  mockServer.onGet().reply(200, {});
+  mockServer.onGet(/\/notices$/).reply(200, createNotices());
+  mockServer.onGet(/\/conditions$/).reply(200, createConditions());
+  mockServer.onGet(/\/forecast$/).reply(200, createForecast());
 });
 
 test('beaches are requested one after another from the top', async () => {

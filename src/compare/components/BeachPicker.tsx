@@ -35,11 +35,11 @@ function getButtonLabel(selectedCount: number): string {
   return selectedCount === 0 ? 'Choose at least 2' : 'Choose 1 more';
 }
 
-/** Selects two to four saved beaches. Going back from the comparison returns here with them selected. */
+/** Selects two to four saved beaches. If the user has no more than that, all start selected. */
 export function BeachPicker(): ReactNode {
   const insets = useSafeAreaInsets();
   const beaches = useUserData().savedBeaches.flatMap(({ beachId }) => findBeach(beachId) ?? []);
-  const [selection, setSelection] = useState<Beach[]>([]);
+  const [selection, setSelection] = useState(beaches.length <= MAX_COMPARED_COUNT ? beaches : []);
   const selectedBeaches = beaches.filter((beach) => selection.includes(beach));
 
   function toggleBeach(beach: Beach): void {

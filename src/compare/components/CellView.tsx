@@ -1,30 +1,38 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Cell } from '@/compare/cells';
+import type { Cell } from '@/compare/cell';
+import { getHighestTone } from '@/planner/warnings';
 import { MeasuredValue } from '@/readings/MeasuredValue';
 import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
-import { formatMeasurement } from '@/units/measurements';
-
-export function formatCell({ headline, details }: Cell): string {
-  const text = headline.type === 'measurement' ? formatMeasurement(headline.measurement) : headline.text;
-  return [text, ...details].join(', ');
-}
 
 function Headline({ headline, isNarrow }: Pick<Cell, 'headline'> & { isNarrow: boolean }): ReactNode {
-  if (headline.type === 'measurement') {
-    return <MeasuredValue measurement={headline.measurement} size={isNarrow ? 'subtitle' : 'value'} />;
+  switch (headline.type) {
+    case 'measurement':
+      return <MeasuredValue measurement={headline.measurement} size={isNarrow ? 'subtitle' : 'value'} />;
+    // A range is twice as wide as a number, so it is smaller and its unit can move to the next line.
+    case 'range':
+      return (
+        <Text variant={isNarrow ? 'label' : 'subtitle'} style={styles.range}>
+          {headline.measurement.value}{' '}
+          <Text variant="caption" color="textSecondary">
+            {headline.measurement.unit}
+          </Text>
+        </Text>
+      );
+    case 'absent':
+      return <Text color="textSecondary">{headline.text}</Text>;
+    default:
+      return (
+        <Text variant={isNarrow ? 'heading' : 'subtitle'} color={headline.type === 'fit' ? 'accent' : 'text'}>
+          {headline.text}
+        </Text>
+      );
   }
-  if (headline.type === 'absent') return <Text color="textSecondary">{headline.text}</Text>;
-  return (
-    <Text variant={isNarrow ? 'heading' : 'subtitle'} color={headline.type === 'fit' ? 'accent' : 'text'}>
-      {headline.text}
-    </Text>
-  );
 }
 
 export function CellSkeleton({ detailCount }: { detailCount: number }): ReactNode {
@@ -39,16 +47,17 @@ export function CellSkeleton({ detailCount }: { detailCount: number }): ReactNod
 }
 
 export function CellView({ cell, isNarrow }: { cell: Cell; isNarrow: boolean }): ReactNode {
-  const warningTone = (cell.warnings.find(({ tone }) => tone === 'severe') ?? cell.warnings[0])?.tone;
   const detailColor = cell.headline.type === 'absent' ? 'textSecondary' : 'text';
   return (
     <View>
       <View style={[styles.headline, isNarrow ? styles.narrowHeadline : styles.wideHeadline]}>
         <Headline headline={cell.headline} isNarrow={isNarrow} />
-        {warningTone && <Icon symbol={icons.warning} size={16} color={warningTone} />}
+        {cell.warnings.length > 0 && (
+          <Icon symbol={icons.warning} size={16} color={getHighestTone(cell.warnings)} />
+        )}
       </View>
       {cell.details.map((detail) => (
-        <Text key={detail} variant={isNarrow ? 'caption' : 'body'} color={detailColor}>
+        <Text key={detail} variant={isNarrow ? 'caption' : 'body'} color={detailColor} style={styles.detail}>
           {detail.replace(/ (?=[AP]M)/g, '\u00A0')}
         </Text>
       ))}
@@ -63,8 +72,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: 2,
+    columnGap: 3,
   },
+  range: { flexShrink: 1 },
+  // Tabular digits would make "10:26 AM" wider than a narrow column.
+  detail: { fontVariant: ['proportional-nums'] },
   narrowHeadline: { minHeight: 24 },
   wideHeadline: { minHeight: 30 },
 });

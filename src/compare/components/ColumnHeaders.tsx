@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Beach, formatBeachLocation } from '@/catalog/beaches';
 import { CARD_PADDING, COLUMN_GAP } from '@/compare/layout';
@@ -11,6 +11,7 @@ import { Touchable } from '@/ui/Touchable';
 
 /** The beaches' names above their columns. Each opens its beach. */
 export function ColumnHeaders({ beaches, isNarrow }: { beaches: Beach[]; isNarrow: boolean }): ReactNode {
+  const wordGap = spacing.xs * useWindowDimensions().fontScale;
   return (
     <View style={styles.headers}>
       {beaches.map((beach) => (
@@ -20,7 +21,7 @@ export function ColumnHeaders({ beaches, isNarrow }: { beaches: Beach[]; isNarro
           style={styles.header}
           onPress={() => router.push(`/beaches/${beach.id}`)}
         >
-          <View style={styles.words}>
+          <View style={[styles.words, { columnGap: wordGap }]}>
             {listHeaderWords(beach.name).map((word, index) => (
               <Text
                 key={index}
@@ -50,5 +51,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   header: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'flex-end' },
-  words: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  words: { flexDirection: 'row', flexWrap: 'wrap' },
 });

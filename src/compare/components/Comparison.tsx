@@ -1,77 +1,45 @@
+import { format, parseISO } from 'date-fns';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useIsOffline } from '@/api/connection';
 import type { Beach } from '@/catalog/beaches';
-import {
-  createTideCell,
-  createWaterCell,
-  createWaveCell,
-  createWindCell,
-  createWindowCell,
-  UNKNOWN_CELL,
-} from '@/compare/cells';
+import { listComparedDates } from '@/compare/comparedDays';
+import { useComparison } from '@/compare/hooks/useComparison';
 import { selectTableLayout, WIDEST_CELL_TEXT } from '@/compare/layout';
-import { createOutlook } from '@/compare/outlook';
 import { ScreenHeader } from '@/navigation/HeaderTitle';
-import { useUserData } from '@/preferences/store';
 import { InlineFailure, ScreenFailure } from '@/readings/LoadFailure';
 import { OfflineBanner } from '@/readings/OfflineBanner';
-import { ReadingsFooter, WAVE_LABEL } from '@/readings/ReadingsFooter';
-import { useSummaries, useSummaryRefresh } from '@/summaries/hooks/useSummaries';
+import { ReadingsFooter } from '@/readings/ReadingsFooter';
 import { RefreshFailure } from '@/summaries/RefreshFailure';
-import { hasUnansweredSource } from '@/summaries/summary';
 import { useNow } from '@/time/clock';
 import { Card } from '@/ui/Card';
-import { icons } from '@/ui/icons';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
 import { ColumnHeaders } from './ColumnHeaders';
 import { ComparisonCard } from './ComparisonCard';
-
-const ROWS = [
-  { title: 'Water', icon: icons.thermometer, createCell: createWaterCell, detailCount: 0 },
-  { title: WAVE_LABEL, icon: icons.waves, createCell: createWaveCell, detailCount: 1 },
-  { title: 'Wind', icon: icons.wind, createCell: createWindCell, detailCount: 2 },
-  { title: 'Next tide', icon: icons.tide, createCell: createTideCell, detailCount: 2 },
-  { title: 'Window that fits your limits', icon: icons.clock, createCell: createWindowCell, detailCount: 1 },
-];
+import { DayPicker } from './DayPicker';
 
 /** The width of WIDEST_CELL_TEXT at the default text size, used until it is measured. */
-const DEFAULT_TEXT_WIDTH = 54;
+const DEFAULT_TEXT_WIDTH = 58;
 
 export function Comparison({ beaches }: { beaches: Beach[] }): ReactNode {
-  const { limits, units } = useUserData();
-  const now = useNow();
   const isOffline = useIsOffline();
-  const beachIds = beaches.map(({ id }) => id);
-  const states = useSummaries(beachIds);
-  const refresh = useSummaryRefresh(beachIds);
+  const dates = listComparedDates(beaches, useNow());
+  const [chosenDate, setChosenDate] = useState<string | null>(null);
+  // A chosen day gives way to the current conditions once it has begun.
+  const date = dates.find((each) => each === chosenDate) ?? null;
+  const { rows, hasFailed, hasFailedPart, hasFailedRefresh, refresh } = useComparison(beaches, date);
   const [textWidth, setTextWidth] = useState(DEFAULT_TEXT_WIDTH);
   const layout = selectTableLayout(useWindowDimensions().width, beaches.length, textWidth);
-  const header = <ScreenHeader title="Compare" subtitle={`${beaches.length} beaches`} />;
 
-  if (states.every(({ summary, isLoading }) => !summary && !isLoading)) {
-    return (
-      <Screen>
-        {header}
-        <ScreenFailure subject="these beaches" query={refresh} />
-      </Screen>
-    );
-  }
-
-  const columns = beaches.map((beach, index) => {
-    const { summary, isLoading } = states[index] ?? {};
-    return { beach, isLoading, outlook: summary && createOutlook(beach, summary, limits, now) };
-  });
-  const context = { units, now, isFetching: states.some(({ isFetching }) => isFetching) };
-  const hasFailedPart = states.some(
-    ({ summary, isLoading }) => !isLoading && (!summary || hasUnansweredSource(summary)),
-  );
   return (
     <>
-      {header}
+      <ScreenHeader
+        title="Compare"
+        subtitle={date === null ? `${beaches.length} beaches` : format(parseISO(date), 'EEEE, MMM d')}
+      />
       <Text
         aria-hidden
         variant="caption"
@@ -80,28 +48,35 @@ export function Comparison({ beaches }: { beaches: Beach[] }): ReactNode {
       >
         {WIDEST_CELL_TEXT}
       </Text>
-      {layout !== 'stacked' && <ColumnHeaders beaches={beaches} isNarrow={layout === 'narrow'} />}
-      <Screen onRefresh={refresh.refetch}>
-        <OfflineBanner />
-        <RefreshFailure states={states} refresh={refresh} />
-        {hasFailedPart && !isOffline && (
-          <Card>
-            <InlineFailure subject="some values" query={refresh} />
-          </Card>
-        )}
-        {ROWS.map(({ createCell, ...row }) => (
-          <ComparisonCard
-            key={row.title}
-            layout={layout}
-            columns={columns.map(({ beach, isLoading, outlook }) => {
-              if (outlook) return { beach, cell: createCell(outlook, context) };
-              return { beach, cell: isLoading ? null : UNKNOWN_CELL };
-            })}
-            {...row}
-          />
-        ))}
-        <ReadingsFooter />
-      </Screen>
+      <DayPicker dates={dates} selectedDate={date} onSelect={setChosenDate} />
+      {layout !== 'stacked' && !hasFailed && (
+        <ColumnHeaders beaches={beaches} isNarrow={layout === 'narrow'} />
+      )}
+      {hasFailed ? (
+        <Screen>
+          <ScreenFailure subject={date === null ? 'these beaches' : 'these forecasts'} query={refresh} />
+        </Screen>
+      ) : (
+        <Screen onRefresh={refresh.refetch}>
+          <OfflineBanner />
+          {hasFailedRefresh && <RefreshFailure refresh={refresh} />}
+          {hasFailedPart && !isOffline && (
+            <Card>
+              <InlineFailure subject="some values" query={refresh} />
+            </Card>
+          )}
+          {rows.map((row) => (
+            <ComparisonCard key={row.title} row={row} layout={layout} />
+          ))}
+          <ReadingsFooter>
+            {date !== null && (
+              <Text variant="caption" color="textSecondary">
+                Values cover the daylight hours. Official notices for that day may not be issued yet.
+              </Text>
+            )}
+          </ReadingsFooter>
+        </Screen>
+      )}
     </>
   );
 }

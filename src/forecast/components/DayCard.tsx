@@ -3,14 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Beach } from '@/catalog/beaches';
 import { type DaySummary, measureRange } from '@/forecast/daySummary';
-import { getDayRisk } from '@/notices/activeNotices';
-import { formatNoticeLabel, getNoticeTone } from '@/notices/presentation';
 import type { NoticeSet } from '@/notices/types';
-import { THUNDER_WARNING } from '@/planner/warnings';
 import { useUnits } from '@/preferences/store';
 import { useNow } from '@/time/clock';
 import { formatDayName, formatLocalDate } from '@/time/localTime';
-import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
@@ -20,6 +16,7 @@ import { spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 import { formatMeasurement, measureHeight, measureSpeed, measureTemperature } from '@/units/measurements';
 
+import { DayBadges } from './DayBadges';
 import { DayTides, type TidesQuery } from './DayTides';
 import { HourTable } from './HourTable';
 import { RangeMeter } from './RangeMeter';
@@ -29,35 +26,30 @@ type DayCardProps = {
   day: DaySummary;
   /** The right ends of the week's range meters. */
   scale: { waveFt: number; windMph: number };
+  hasWaterForecast: boolean;
   notices: NoticeSet | undefined;
   tidesQuery: TidesQuery;
 };
 
-function DayBadges({ beach, day, notices }: Pick<DayCardProps, 'beach' | 'day' | 'notices'>): ReactNode {
-  const risk = getDayRisk(notices, day.date, beach.timeZone, useNow());
-  if (!risk && !day.hasThunder) return null;
-  return (
-    <Row>
-      {risk?.severity === 'low' && <Badge label={formatNoticeLabel(risk)} />}
-      {risk && risk.severity !== 'low' && (
-        <Badge icon={icons.warning} label={formatNoticeLabel(risk)} tone={getNoticeTone(risk)} />
-      )}
-      {day.hasThunder && <Badge icon={icons.warning} {...THUNDER_WARNING} />}
-    </Row>
-  );
-}
-
-export function DayCard({ beach, day, scale, notices, tidesQuery }: DayCardProps): ReactNode {
+export function DayCard({
+  beach,
+  day,
+  scale,
+  hasWaterForecast,
+  notices,
+  tidesQuery,
+}: DayCardProps): ReactNode {
   const units = useUnits();
   const [isExpanded, setIsExpanded] = useState(false);
   const dayName = formatDayName(day.start, useNow(), beach.timeZone);
   const waves = measureRange(day.waveRangeFt, (feet) => measureHeight(feet, units));
   const wind = measureRange(day.windRangeMph, (mph) => measureSpeed(mph, units));
   const water = measureTemperature(day.waterTempF, units);
+  const spokenWater = hasWaterForecast ? `, water ${formatMeasurement(water)}` : '';
   return (
     <Card testID={`day-${day.date}`} style={styles.card}>
       <Touchable
-        aria-label={`${dayName}. Waves ${formatMeasurement(waves)}, wind ${formatMeasurement(wind)}, water ${formatMeasurement(water)}`}
+        aria-label={`${dayName}. Waves ${formatMeasurement(waves)}, wind ${formatMeasurement(wind)}${spokenWater}`}
         aria-expanded={isExpanded}
         accessibilityHint="Shows or hides the day’s hours"
         style={styles.summary}
@@ -71,14 +63,16 @@ export function DayCard({ beach, day, scale, notices, tidesQuery }: DayCardProps
                 {formatLocalDate(day.start, beach.timeZone, 'MMM d')}
               </Text>
             </Text>
-            <Row style={styles.water}>
-              <Text variant="caption" color="textSecondary">
-                Water
-              </Text>
-              <Text variant={water ? 'heading' : 'caption'} color={water ? 'text' : 'textSecondary'}>
-                {water ? formatMeasurement(water) : 'not known'}
-              </Text>
-            </Row>
+            {hasWaterForecast && (
+              <Row style={styles.water}>
+                <Text variant="caption" color="textSecondary">
+                  Water
+                </Text>
+                <Text variant={water ? 'heading' : 'caption'} color={water ? 'text' : 'textSecondary'}>
+                  {water ? formatMeasurement(water) : 'not known'}
+                </Text>
+              </Row>
+            )}
           </Row>
           <Icon symbol={isExpanded ? icons.chevronUp : icons.chevronDown} size={18} />
         </View>

@@ -2,8 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { describeTide } from '@/forecast/stretches';
-import { WindowRow } from '@/planner/components/WindowRow';
+import { WindowList } from '@/planner/components/WindowList';
+import { explainNoWindow } from '@/planner/explanations';
 import type { WindowContext } from '@/planner/hooks/useWindowContext';
+import type { RatedHour } from '@/planner/timeline';
 import { type FitWindow, isAfterDark } from '@/planner/windows';
 import { formatHourRange } from '@/planner/windowText';
 import type { TideSegment } from '@/tides/tideCurve';
@@ -16,6 +18,7 @@ import { Touchable } from '@/ui/Touchable';
 
 type DayStretchesProps = {
   dayName: string;
+  hours: RatedHour[];
   stretches: FitWindow[];
   /** Null for a beach without tides, and until they load. */
   tideSegments: TideSegment[] | null;
@@ -23,9 +26,16 @@ type DayStretchesProps = {
   context: WindowContext;
 };
 
-/** One day's stretches. Those after dark are collapsed under one row. */
+function explainNoDaylightStretch(hours: RatedHour[]): string {
+  const daylightHours = hours.filter((hour) => hour.isDaylight);
+  if (daylightHours.length < 2) return 'Too little daylight is left.';
+  return explainNoWindow(daylightHours, 'daylight hours');
+}
+
+/** One day's daylight stretches, or why it has none. Those after dark are collapsed under one row. */
 export function DayStretches({
   dayName,
+  hours,
   stretches,
   tideSegments,
   timeZone,
@@ -35,13 +45,14 @@ export function DayStretches({
   const daylightStretches = stretches.filter((stretch) => !isAfterDark(stretch));
   const nightStretches = stretches.filter(isAfterDark);
 
-  function renderStretch(stretch: FitWindow): ReactNode {
+  function renderList(windows: FitWindow[]): ReactNode {
     return (
-      <WindowRow
-        key={stretch.start}
-        title={formatHourRange(stretch, timeZone, '')}
-        window={stretch}
-        note={tideSegments && describeTide(tideSegments, stretch)}
+      <WindowList
+        windows={windows}
+        describeWindow={(stretch) => ({
+          title: formatHourRange(stretch, timeZone, ''),
+          note: tideSegments && describeTide(tideSegments, stretch),
+        })}
         context={context}
       />
     );
@@ -49,7 +60,13 @@ export function DayStretches({
 
   return (
     <ListSection title={dayName}>
-      {daylightStretches.map(renderStretch)}
+      {daylightStretches.length > 0 ? (
+        renderList(daylightStretches)
+      ) : (
+        <Text color="textSecondary" style={styles.explanation}>
+          {explainNoDaylightStretch(hours)}
+        </Text>
+      )}
       {nightStretches.length > 0 && (
         <Touchable
           aria-expanded={isNightExpanded}
@@ -63,12 +80,13 @@ export function DayStretches({
           <Icon symbol={isNightExpanded ? icons.chevronUp : icons.chevronDown} />
         </Touchable>
       )}
-      {isNightExpanded && nightStretches.map(renderStretch)}
+      {isNightExpanded && nightStretches.length > 0 && renderList(nightStretches)}
     </ListSection>
   );
 }
 
 const styles = StyleSheet.create({
+  explanation: { paddingVertical: spacing.md },
   nightRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TARGET_SIZE },
   nightLabel: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '@/api/types';
 import type { Beach } from '@/catalog/beaches';
 import { listForecastDays } from '@/forecast/days';
+import { hasWaterForecast } from '@/forecast/daySummary';
 import { ForecastFooter } from '@/planner/components/ForecastFooter';
 import { ForecastStatus } from '@/planner/components/ForecastStatus';
 import { listPlanningSeries } from '@/planner/sources';
@@ -36,7 +37,7 @@ export function ForecastContent({
 }: ForecastContentProps): ReactNode {
   const days = listForecastDays(getHourStart(useNow()), beach.timeZone);
   const dailySeries = [
-    { name: 'water', series: forecast.series.waterTemp },
+    ...(hasWaterForecast(forecast) ? [{ name: 'water', series: forecast.series.waterTemp }] : []),
     { name: 'air', series: forecast.series.airTemp },
     { name: 'rain', series: forecast.series.rainChance },
   ];

@@ -17,8 +17,10 @@ const VIEW_OPTIONS = [
   { value: 'week', label: 'Your week' },
 ] as const;
 
-export function ForecastScreen({ beach }: { beach: Beach }): ReactNode {
-  const [view, setView] = useState<ForecastView>('days');
+type ForecastScreenProps = { beach: Beach; initialView?: ForecastView };
+
+export function ForecastScreen({ beach, initialView = 'days' }: ForecastScreenProps): ReactNode {
+  const [view, setView] = useState(initialView);
   const forecastQuery = useForecast(beach.id);
   const tidesQuery = useTides(beach.id);
   const noticesQuery = useNotices(beach.id);
@@ -49,4 +51,9 @@ export function ForecastScreen({ beach }: { beach: Beach }): ReactNode {
       )}
     </Screen>
   );
+}
+
+/** What the link of a shared stretch opens. */
+export function YourWeekScreen({ beach }: { beach: Beach }): ReactNode {
+  return <ForecastScreen beach={beach} initialView="week" />;
 }

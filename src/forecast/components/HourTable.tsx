@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { formatSpokenRow, HOUR_COLUMNS } from '@/forecast/hourColumns';
-import { formatHourLabel } from '@/planner/explanations';
+import { formatHourLabel } from '@/planner/hourDescription';
 import { useUnits } from '@/preferences/store';
 import { Text } from '@/ui/Text';
 import { spacing, useColors } from '@/ui/theme';

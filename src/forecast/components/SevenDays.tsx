@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import type { Schemas } from '@/api/types';
 import type { Beach } from '@/catalog/beaches';
 import type { LocalDay } from '@/forecast/days';
-import { summarizeDay } from '@/forecast/daySummary';
+import { hasWaterForecast, summarizeDay } from '@/forecast/daySummary';
 import { useDisplayStates } from '@/notices/hooks/useDisplayStates';
 import { useNotices } from '@/notices/hooks/useNotices';
 import { getDefaultRiskLabel } from '@/notices/presentation';
 import { WarningLine } from '@/planner/components/WarningLine';
 
+import { CurrentWater } from './CurrentWater';
 import { DayCard } from './DayCard';
 import type { TidesQuery } from './DayTides';
 
@@ -33,14 +34,20 @@ export function SevenDays({ beach, forecast, days, tidesQuery }: SevenDaysProps)
   return (
     <>
       {riskState !== 'current' && riskState !== 'loading' && (
-        <WarningLine tone="notice" label={`Couldn’t check the ${getDefaultRiskLabel(beach).toLowerCase()}`} />
+        <WarningLine
+          warnings={[
+            { tone: 'notice', label: `Couldn’t check the ${getDefaultRiskLabel(beach).toLowerCase()}` },
+          ]}
+        />
       )}
+      {!hasWaterForecast(forecast) && <CurrentWater beach={beach} />}
       {summaries.map((day) => (
         <DayCard
           key={day.date}
           beach={beach}
           day={day}
           scale={scale}
+          hasWaterForecast={hasWaterForecast(forecast)}
           notices={noticesQuery.data}
           tidesQuery={tidesQuery}
         />

@@ -34,7 +34,7 @@ type YourWeekProps = {
 export function YourWeek({ beach, forecast, days, tides }: YourWeekProps): ReactNode {
   const now = useNow();
   const { limits, units } = useUserData();
-  const context = useWindowContext(beach, forecast, 'forecast');
+  const context = useWindowContext(beach, forecast, 'week');
   const hours = rateHours(
     days.flatMap((day) => buildTimeline(forecast.hours, day, beach)),
     limits,
@@ -56,25 +56,26 @@ export function YourWeek({ beach, forecast, days, tides }: YourWeekProps): React
         <WeekGrid days={days} hours={hours} timeZone={beach.timeZone} />
         <FitLegend />
       </Card>
-      {days.map((day) => {
-        const dayStretches = stretches.filter(({ start }) => isWithinRange(start, day));
-        if (dayStretches.length === 0) return null;
-        return (
-          <DayStretches
-            key={day.date}
-            dayName={formatDayName(day.start, now, beach.timeZone)}
-            stretches={dayStretches}
-            tideSegments={tideSegments}
-            timeZone={beach.timeZone}
-            context={context}
-          />
-        );
-      })}
       {stretches.length > 0 ? (
-        <Text variant="caption" color="textSecondary" style={styles.note}>
-          Waves and wind are the highest in each stretch. Official notices for later days may not be issued
-          yet.
-        </Text>
+        <>
+          <Text variant="caption" color="textSecondary" style={styles.note}>
+            Two-hour stretches, with their highest waves and wind. Tap one to share it.
+          </Text>
+          {days.map((day) => (
+            <DayStretches
+              key={day.date}
+              dayName={formatDayName(day.start, now, beach.timeZone)}
+              hours={hours.filter(({ start }) => isWithinRange(start, day))}
+              stretches={stretches.filter(({ start }) => isWithinRange(start, day))}
+              tideSegments={tideSegments}
+              timeZone={beach.timeZone}
+              context={context}
+            />
+          ))}
+          <Text variant="caption" color="textSecondary" style={styles.note}>
+            Official notices for later days may not be issued yet.
+          </Text>
+        </>
       ) : (
         <Card>
           <Text role="heading" variant="heading">

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Fit } from '@/planner/fit';
@@ -13,7 +13,7 @@ const NO_FIT_HEIGHT_RATIO = 0.36;
 type FitCellProps = { fit: Fit; isDaylight: boolean; height: number };
 
 /** One hour: a full block if it fits, a low bar if it does not, a dashed outline if it is unknown. */
-export function FitCell({ fit, isDaylight, height }: FitCellProps): ReactNode {
+export const FitCell = memo(function FitCell({ fit, isDaylight, height }: FitCellProps): ReactNode {
   const colors = useColors();
   const shape = { height, borderRadius: Math.max(3, height / 4) };
   if (fit === 'unknown') {
@@ -30,7 +30,7 @@ export function FitCell({ fit, isDaylight, height }: FitCellProps): ReactNode {
       {height >= MIN_CHECKED_HEIGHT && <Icon symbol={icons.check} size={14} color="onAccent" />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },

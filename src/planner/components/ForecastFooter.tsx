@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { capitalizeText, joinWords } from '@/planner/explanations';
 import { groupBySource, type NamedSeries } from '@/planner/sources';
+import { capitalizeText, joinWords } from '@/planner/words';
 import { ReadingsFooter, WAVE_LABEL } from '@/readings/ReadingsFooter';
 import { SourceProvenance } from '@/readings/SourceProvenance';
 import { Text } from '@/ui/Text';

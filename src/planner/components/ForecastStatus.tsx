@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useIsOffline } from '@/api/connection';
-import { joinWords } from '@/planner/explanations';
 import { findStaleTime, type NamedSeries } from '@/planner/sources';
+import { joinWords } from '@/planner/words';
 import { InlineFailure } from '@/readings/LoadFailure';
 import { OfflineBanner } from '@/readings/OfflineBanner';
 import { useNow } from '@/time/clock';

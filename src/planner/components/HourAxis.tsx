@@ -5,7 +5,7 @@ import type { TimelineHour } from '@/planner/timeline';
 import { formatClockLabel, formatLocalDate, getLocalHour } from '@/time/localTime';
 import { Text } from '@/ui/Text';
 
-import { COLUMN_WIDTH, MAX_CHART_TEXT_SCALE } from './chartLayout';
+import { CHART_PADDING, COLUMN_WIDTH, MAX_CHART_TEXT_SCALE } from './chartLayout';
 
 const LABEL_INTERVAL_HOURS = 3;
 /** A label needs this many columns before the next label or the chart's end. */
@@ -46,4 +46,7 @@ export function HourAxis({
   );
 }
 
-const styles = StyleSheet.create({ axis: { marginTop: 6 }, label: { position: 'absolute' } });
+const styles = StyleSheet.create({
+  axis: { marginTop: 2, marginLeft: CHART_PADDING },
+  label: { position: 'absolute' },
+});

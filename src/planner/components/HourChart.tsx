@@ -1,18 +1,21 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Animated, type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { TimelineHour } from '@/planner/timeline';
 import { spacing, useColors } from '@/ui/theme';
 
-import { BAR_GAP, CHART_PADDING, COLUMN_WIDTH, getColumnIndex, getColumnLeft } from './chartLayout';
+import { ChartLabels, LABEL_COLUMN_WIDTH } from './ChartLabels';
+import { BAR_GAP, CHART_PADDING, COLUMN_WIDTH, getColumnIndex, getColumnLeft, ROW_GAP } from './chartLayout';
 import { ChartRows } from './ChartRows';
 import { HourAxis } from './HourAxis';
 
 /** A drag that starts sooner scrolls the chart or the screen. */
 const SCRUB_DELAY_MS = 220;
 const MAX_TAP_DISTANCE = 10;
+/** The screen's two margins, the card's left padding and the labels. */
+const NON_SCROLLING_WIDTH = 3 * spacing.lg + LABEL_COLUMN_WIDTH;
 
 type HourChartProps = {
   timeline: readonly TimelineHour[];
@@ -36,16 +39,11 @@ function NightShading({ timeline }: Pick<HourChartProps, 'timeline'>): ReactNode
 
 /** The hours as a sideways-scrolling chart. A tap selects an hour; a touch and hold scrubs. */
 export function HourChart({ timeline, timeZone, selectedIndex, onSelect }: HourChartProps): ReactNode {
+  const colors = useColors();
   const isMotionReduced = useReducedMotion();
-  const viewportWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const viewportWidth = useWindowDimensions().width - NON_SCROLLING_WIDTH;
   const scrollViewRef = useRef<ScrollView>(null);
-  const [scrollX] = useState(() => new Animated.Value(0));
   const scrollOffsetRef = useRef(0);
-
-  useEffect(() => {
-    const listenerId = scrollX.addListener(({ value }) => (scrollOffsetRef.current = value));
-    return () => scrollX.removeListener(listenerId);
-  }, [scrollX]);
 
   // Keeps the selected hour in view. Scrolling no further than that keeps a scrub under the finger.
   useEffect(() => {
@@ -62,38 +60,46 @@ export function HourChart({ timeline, timeZone, selectedIndex, onSelect }: HourC
   );
 
   return (
-    <Animated.ScrollView
-      ref={scrollViewRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      scrollEventThrottle={16}
-      onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
-        useNativeDriver: true,
-      })}
-      style={styles.scrollView}
-    >
-      <GestureDetector gesture={gesture} touchAction="manipulation">
-        <View
-          testID="hour-chart"
-          collapsable={false}
-          style={{ width: timeline.length * COLUMN_WIDTH - BAR_GAP + 2 * CHART_PADDING }}
-        >
-          <View style={styles.plot}>
-            <NightShading timeline={timeline} />
-            <ChartRows timeline={timeline} selectedIndex={selectedIndex} scrollX={scrollX} />
-          </View>
-          <View style={styles.axis}>
+    <View style={styles.chart}>
+      <ChartLabels timeline={timeline} />
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => (scrollOffsetRef.current = nativeEvent.contentOffset.x)}
+        contentContainerStyle={styles.content}
+      >
+        <GestureDetector gesture={gesture} touchAction="manipulation">
+          <View
+            testID="hour-chart"
+            collapsable={false}
+            style={{ width: timeline.length * COLUMN_WIDTH - BAR_GAP + 2 * CHART_PADDING }}
+          >
+            <View style={styles.plot}>
+              <NightShading timeline={timeline} />
+              <ChartRows timeline={timeline} />
+              <View
+                style={[
+                  styles.column,
+                  styles.outline,
+                  { left: getColumnLeft(selectedIndex), borderColor: colors.text },
+                ]}
+              />
+            </View>
             <HourAxis hours={timeline} timeZone={timeZone} />
           </View>
-        </View>
-      </GestureDetector>
-    </Animated.ScrollView>
+        </GestureDetector>
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { marginHorizontal: -spacing.lg },
-  plot: { paddingHorizontal: CHART_PADDING, paddingBottom: spacing.xs },
-  axis: { paddingHorizontal: CHART_PADDING },
+  // The hours run to the card's right edge.
+  chart: { flexDirection: 'row', marginRight: -spacing.lg },
+  content: { paddingRight: spacing.md },
+  plot: { gap: ROW_GAP, padding: CHART_PADDING },
   column: { position: 'absolute', top: 0, bottom: 0, width: COLUMN_WIDTH },
+  outline: { width: COLUMN_WIDTH + 2, marginLeft: -1, borderWidth: 1.5, borderRadius: 9 },
 });

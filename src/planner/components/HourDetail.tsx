@@ -43,7 +43,7 @@ export function HourDetail({ description, onPrevious, onNext }: HourDetailProps)
           </View>
         ))}
       </Row>
-      {hasThunder && <WarningLine {...THUNDER_WARNING} />}
+      {hasThunder && <WarningLine warnings={[THUNDER_WARNING]} />}
     </View>
   );
 }

@@ -1,24 +1,31 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { findMaximum } from '@/planner/valueRange';
 import { useColors } from '@/ui/theme';
 
-import { BAR_GAP, BAR_WIDTH, COLUMN_WIDTH } from './chartLayout';
+import { BAR_GAP, BAR_WIDTH, COLUMN_WIDTH, PLOT_HEIGHT } from './chartLayout';
 
-const PLOT_HEIGHT = 36;
 const MIN_BAR_HEIGHT = 3;
+const MAX_BAR_HEIGHT = PLOT_HEIGHT - 6;
 /** Keeps the scale above 0 when the limit and every value are 0. */
 const MIN_SCALE_MAXIMUM = 1;
 
-function BarShape({ height, isExcluded }: { height: number; isExcluded: boolean }): ReactNode {
+// The React Compiler does not memoize the items of a list, and a slider step changes few of them.
+const BarShape = memo(function BarShape({
+  height,
+  isExcluded,
+}: {
+  height: number;
+  isExcluded: boolean;
+}): ReactNode {
   const colors = useColors();
   const fill = isExcluded
     ? { backgroundColor: colors.textSecondary }
     : { backgroundColor: colors.fit, opacity: 0.32 };
   return <View style={[styles.bar, fill, { height }]} />;
-}
+});
 
 export type Bar = { value: number | null; isExcluded: boolean };
 
@@ -29,7 +36,7 @@ export function LimitBars({ bars, limit }: LimitBarsProps): ReactNode {
   const colors = useColors();
   const scaleMaximum = Math.max(findMaximum(bars.map(({ value }) => value)) ?? 0, limit, MIN_SCALE_MAXIMUM);
   const getHeight = (value: number): number =>
-    MIN_BAR_HEIGHT + (value / scaleMaximum) * (PLOT_HEIGHT - MIN_BAR_HEIGHT);
+    MIN_BAR_HEIGHT + (value / scaleMaximum) * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT);
   const width = bars.length * COLUMN_WIDTH - BAR_GAP;
   return (
     <View style={styles.plot}>

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { type ReactNode, useEffect } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { clearLimitDraft, setLimitDraft, useLiveLimits } from '@/planner/limitDraft';
 import { findNearestStopIndex, getLimitStops, type NumericLimitKey } from '@/planner/limitScales';
@@ -8,17 +8,21 @@ import { formatLimit } from '@/planner/limitText';
 import { updateLimits } from '@/preferences/actions';
 import { useUserData } from '@/preferences/store';
 import { playSelectionHaptic } from '@/ui/haptics';
-import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, spacing, useColors } from '@/ui/theme';
 
 import { Adjustable } from './Adjustable';
+
+/** Holds "129 km/h". A fixed width keeps large text from rewrapping, and moving the slider, during a drag. */
+const VALUE_WIDTH = 72;
+const MAX_TEXT_SCALE = 2;
 
 type LimitSliderProps = { label: string; limitKey: NumericLimitKey };
 
 export function LimitSlider({ label, limitKey }: LimitSliderProps): ReactNode {
   const colors = useColors();
   const { limits, units } = useUserData();
+  const valueWidth = VALUE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   const stops = getLimitStops(limitKey, units);
   const storedIndex = findNearestStopIndex(stops, limits[limitKey]);
   const valueText = formatLimit(limitKey, useLiveLimits()[limitKey], units);
@@ -49,10 +53,12 @@ export function LimitSlider({ label, limitKey }: LimitSliderProps): ReactNode {
       stepCount={stops.length}
       onChange={commitStop}
     >
-      <Row isSpread>
-        <Text>{label}</Text>
-        <Text variant="label">{valueText}</Text>
-      </Row>
+      <View style={styles.header}>
+        <Text style={styles.label}>{label}</Text>
+        <Text variant="label" style={[styles.value, { minWidth: valueWidth }]}>
+          {valueText}
+        </Text>
+      </View>
       <Slider
         testID={`${limitKey}-slider`}
         style={styles.slider}
@@ -70,4 +76,9 @@ export function LimitSlider({ label, limitKey }: LimitSliderProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: MIN_TARGET_SIZE, marginTop: -spacing.xs } });
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-end' },
+  label: { flex: 1 },
+  value: { textAlign: 'right' },
+  slider: { height: MIN_TARGET_SIZE, marginTop: -spacing.xs },
+});

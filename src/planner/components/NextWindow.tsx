@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { areAllUnknown, explainNoWindow } from '@/planner/explanations';
+import { explainNoWindow } from '@/planner/explanations';
 import type { WindowContext } from '@/planner/hooks/useWindowContext';
+import { countKnownHours } from '@/planner/outlook';
 import type { RatedHour } from '@/planner/timeline';
 import { findNextWindow, isAfterDark } from '@/planner/windows';
-import { formatWindow } from '@/planner/windowText';
+import { formatNoWindow, formatWindow } from '@/planner/windowText';
 import { useNow } from '@/time/clock';
 import { getZoneSuffix } from '@/time/localTime';
 import { icons } from '@/ui/icons';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
-import { UNKNOWN_TEXT } from '@/units/measurements';
 
 import { PlainIconButton } from './PlainIconButton';
-import { WindowWarnings } from './WindowWarnings';
+import { WarningLine } from './WarningLine';
 
 type NextWindowProps = { hours: RatedHour[]; timeZone: string; context: WindowContext };
 
@@ -27,7 +27,7 @@ export function NextWindow({ hours, timeZone, context }: NextWindowProps): React
       <View testID="next-window" style={styles.summary}>
         <Text color="textSecondary">Next window</Text>
         <Text role="heading" variant="value">
-          {areAllUnknown(hours) ? UNKNOWN_TEXT : `None in ${hours.length} hours`}
+          {formatNoWindow(countKnownHours(hours))}
         </Text>
         <Text color="textSecondary">{explainNoWindow(hours)}</Text>
       </View>
@@ -49,11 +49,7 @@ export function NextWindow({ hours, timeZone, context }: NextWindowProps): React
       <Text role="heading" variant={hasZoneSuffix ? 'subtitle' : 'value'}>
         {formatWindow(window, now, timeZone)}
       </Text>
-      <WindowWarnings
-        window={window}
-        notices={context.notices}
-        isCheckingNotices={context.isCheckingNotices}
-      />
+      <WarningLine warnings={context.listWarnings(window)} />
     </View>
   );
 }

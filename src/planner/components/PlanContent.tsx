@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import type { Schemas } from '@/api/types';
 import type { Beach } from '@/catalog/beaches';
 import { useRatedHours } from '@/planner/hooks/useRatedHours';
 import { useWindowContext } from '@/planner/hooks/useWindowContext';
+import type { PlanningForecast } from '@/planner/latestData';
 import { findWindows, isAfterDark } from '@/planner/windows';
 import { formatWindow } from '@/planner/windowText';
 import { useNow } from '@/time/clock';
@@ -14,13 +14,11 @@ import { DimmedWhileDragging } from './DimmedWhileDragging';
 import { HourExplorer } from './HourExplorer';
 import { LimitsEditor } from './LimitsEditor';
 import { NextWindow } from './NextWindow';
-import { WindowRow } from './WindowRow';
+import { WindowList } from './WindowList';
 
-export const PLAN_HOUR_COUNT = 48;
-
-export function PlanContent({ beach, forecast }: { beach: Beach; forecast: Schemas['Forecast'] }): ReactNode {
+export function PlanContent({ beach, forecast }: { beach: Beach; forecast: PlanningForecast }): ReactNode {
   const now = useNow();
-  const hours = useRatedHours(forecast.hours, beach, PLAN_HOUR_COUNT);
+  const hours = useRatedHours(forecast.hours, beach);
   const context = useWindowContext(beach, forecast, 'plan');
   const windows = findWindows(hours);
   return (
@@ -36,18 +34,16 @@ export function PlanContent({ beach, forecast }: { beach: Beach; forecast: Schem
         <DimmedWhileDragging>
           <ListSection
             title="All windows, day and night"
-            footer="Waves and wind are the highest in each window."
+            footer="Waves and wind are the highest in each window. Tap a window to share it."
           >
-            {windows.map((window) => (
-              <WindowRow
-                key={window.start}
-                title={formatWindow(window, now, beach.timeZone)}
-                hasLongTitle
-                window={window}
-                note={isAfterDark(window) ? 'after dark' : null}
-                context={context}
-              />
-            ))}
+            <WindowList
+              windows={windows}
+              describeWindow={(window) => ({
+                title: formatWindow(window, now, beach.timeZone),
+                note: isAfterDark(window) ? 'after dark' : null,
+              })}
+              context={context}
+            />
           </ListSection>
         </DimmedWhileDragging>
       )}

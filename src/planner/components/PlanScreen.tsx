@@ -5,8 +5,13 @@ import type { Beach } from '@/catalog/beaches';
 import { useForecast } from '@/conditions/queries';
 import { ScreenHeader } from '@/navigation/HeaderTitle';
 import { useNotices } from '@/notices/hooks/useNotices';
+import { combineForecasts } from '@/planner/latestData';
+import { OUTLOOK_HOUR_COUNT } from '@/planner/outlook';
 import { listPlanningSeries } from '@/planner/sources';
 import { ScreenFailure } from '@/readings/LoadFailure';
+import { useCachedSummary } from '@/summaries/hooks/useSummaries';
+import { useNow } from '@/time/clock';
+import { getHourStart } from '@/time/localTime';
 import { Card } from '@/ui/Card';
 import { Screen } from '@/ui/Screen';
 import { Skeleton } from '@/ui/Skeleton';
@@ -14,7 +19,7 @@ import { Skeleton } from '@/ui/Skeleton';
 import { ForecastFooter } from './ForecastFooter';
 import { ForecastStatus } from './ForecastStatus';
 import { LimitsEditor } from './LimitsEditor';
-import { PLAN_HOUR_COUNT, PlanContent } from './PlanContent';
+import { PlanContent } from './PlanContent';
 
 function PlanSkeleton(): ReactNode {
   return (
@@ -22,7 +27,7 @@ function PlanSkeleton(): ReactNode {
       <Card accessible role="progressbar" aria-label="Loading the forecast">
         <Skeleton height={16} width="45%" />
         <Skeleton height={32} width="75%" />
-        <Skeleton height={278} />
+        <Skeleton height={216} />
         <Skeleton height={114} />
       </Card>
       <LimitsEditor />
@@ -33,11 +38,11 @@ function PlanSkeleton(): ReactNode {
 export function PlanScreen({ beach }: { beach: Beach }): ReactNode {
   const forecastQuery = useForecast(beach.id);
   const noticesQuery = useNotices(beach.id);
-  const forecast = forecastQuery.data;
+  const forecast = combineForecasts(forecastQuery.data, useCachedSummary(beach.id), getHourStart(useNow()));
   const hasFailed = forecastQuery.errorUpdateCount > 0;
   return (
     <Screen onRefresh={() => Promise.all([forecastQuery.refetch(), noticesQuery.refetch()])}>
-      <ScreenHeader title="Plan window" subtitle={`${beach.name} · next ${PLAN_HOUR_COUNT} hours`} />
+      <ScreenHeader title="Plan window" subtitle={`${beach.name} · next ${OUTLOOK_HOUR_COUNT} hours`} />
       {/* From iOS 26, a swipe anywhere goes back by default, which would take over a slider's drag. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       {forecast && (

@@ -1,16 +1,14 @@
 import type { Schemas } from '@/api/types';
 import type { Beach } from '@/catalog/beaches';
-import { buildTimeline, getUpcomingRange, type RatedHour, rateHours } from '@/planner/timeline';
+import { rateUpcomingHours } from '@/planner/outlook';
+import type { RatedHour } from '@/planner/timeline';
 import { useUserData } from '@/preferences/store';
 import { useNow } from '@/time/clock';
+import { getHourStart } from '@/time/localTime';
 
-/** The next `hourCount` hours against the user's limits. Past hours drop out as the clock advances. */
-export function useRatedHours(
-  forecastHours: readonly Schemas['PlanningHour'][],
-  beach: Beach,
-  hourCount: number,
-): RatedHour[] {
-  const { start, end } = getUpcomingRange(useNow(), hourCount);
+/** The coming hours against the user's limits. Past hours drop out as the clock advances. */
+export function useRatedHours(forecastHours: readonly Schemas['PlanningHour'][], beach: Beach): RatedHour[] {
+  const hourStart = getHourStart(useNow());
   const { limits } = useUserData();
-  return rateHours(buildTimeline(forecastHours, { start, end }, beach), limits);
+  return rateUpcomingHours(forecastHours, beach, limits, hourStart);
 }

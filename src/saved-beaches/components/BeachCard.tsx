@@ -7,9 +7,8 @@ import { type Beach, formatBeachLocation } from '@/catalog/beaches';
 import { findReading } from '@/conditions/readings';
 import { useUnits } from '@/preferences/store';
 import { InlineFailure } from '@/readings/LoadFailure';
-import { SourceProvenance } from '@/readings/SourceProvenance';
 import { createRowActionProps } from '@/saved-beaches/listActions';
-import { useSummary } from '@/summaries/hooks/useSummaries';
+import { useIsCheckingNotices, useSummary } from '@/summaries/hooks/useSummaries';
 import { hasUnansweredSource } from '@/summaries/summary';
 import { Card } from '@/ui/Card';
 import { playImpactHaptic } from '@/ui/haptics';
@@ -21,6 +20,7 @@ import { Touchable } from '@/ui/Touchable';
 import { measureHeight, measureTemperature } from '@/units/measurements';
 
 import { RowOutlook, RowOutlookSkeleton } from './RowOutlook';
+import { RowSources } from './RowSources';
 import { RowValue } from './RowValue';
 
 /** A press this long starts a drag, and no longer opens the beach. */
@@ -33,8 +33,7 @@ function LoadingLines(): ReactNode {
   return (
     <>
       <RowOutlookSkeleton />
-      <View style={styles.sourceSkeletons}>
-        <Skeleton height={10} width="76%" />
+      <View style={styles.sourceSkeleton}>
         <Skeleton height={10} width="70%" />
       </View>
     </>
@@ -46,6 +45,7 @@ export function BeachCard({ beach, isDisabled }: { beach: Beach; isDisabled: boo
   const isOffline = useIsOffline();
   const query = useSummary(beach.id);
   const { summary, isLoading } = query;
+  const isCheckingNotices = useIsCheckingNotices([query]);
   const waterTemp = findReading(summary?.readings, 'water_temp');
   const waveHeight = findReading(summary?.readings, 'wave_height');
   const hasFailed = !isLoading && !isOffline && (!summary || hasUnansweredSource(summary));
@@ -68,23 +68,20 @@ export function BeachCard({ beach, isDisabled }: { beach: Beach; isDisabled: boo
           <Row style={styles.values}>
             <RowValue
               label="Water"
+              reading={waterTemp}
               measurement={measureTemperature(waterTemp?.value ?? null, units)}
               isLoading={isLoading}
             />
             <RowValue
               label="Waves"
+              reading={waveHeight}
               measurement={measureHeight(waveHeight?.value ?? null, units)}
               isLoading={isLoading}
             />
           </Row>
         </Row>
-        {summary && <RowOutlook beach={beach} summary={summary} isFetching={query.isFetching} />}
-        {(waterTemp?.observedAt ?? waveHeight?.observedAt) && (
-          <View>
-            <SourceProvenance of={waterTemp} subject="Water" layout="line" />
-            <SourceProvenance of={waveHeight} subject="Waves" layout="line" />
-          </View>
-        )}
+        {summary && <RowOutlook beach={beach} summary={summary} isCheckingNotices={isCheckingNotices} />}
+        <RowSources waterTemp={waterTemp} waveHeight={waveHeight} />
         {!summary && isLoading && <LoadingLines />}
         {!summary && !isLoading && isOffline && (
           <Text color="textSecondary">Loads when you’re back online.</Text>
@@ -101,12 +98,12 @@ export function BeachCard({ beach, isDisabled }: { beach: Beach; isDisabled: boo
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  content: { padding: spacing.lg, paddingVertical: 14, gap: 6 },
+  content: { padding: spacing.lg, paddingVertical: spacing.md, gap: 2 },
   header: { alignItems: 'flex-start' },
   // The values move to a line of their own when they would leave the name less than this share.
-  names: { flexGrow: 1, flexBasis: '40%', gap: 2, paddingTop: 2 },
+  names: { flexGrow: 1, flexBasis: '32%', gap: 2, paddingTop: 2 },
   longNames: { flexBasis: '100%' },
-  values: { columnGap: spacing.lg, maxWidth: '100%' },
-  sourceSkeletons: { height: 36, justifyContent: 'space-around' },
+  values: { alignItems: 'flex-start', columnGap: 14, maxWidth: '100%' },
+  sourceSkeleton: { height: 18, justifyContent: 'center' },
   failure: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

@@ -3,17 +3,23 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Beach } from '@/catalog/beaches';
-import { countKnownHours, createOutlook, type Outlook } from '@/compare/outlook';
-import { WindowWarnings } from '@/planner/components/WindowWarnings';
-import { formatWindow, formatWindowPeaks } from '@/planner/windowText';
+import { WarningBadges } from '@/planner/components/WarningBadges';
+import { countKnownHours, createOutlook, type Outlook } from '@/planner/outlook';
+import { findStaleTime, listPlanningSeries } from '@/planner/sources';
+import { listWindowWarnings } from '@/planner/warnings';
+import { formatNoWindow, formatWindow, formatWindowPeaks } from '@/planner/windowText';
+import { replaceBreakingSpaces } from '@/planner/words';
 import { useUnits, useUserData } from '@/preferences/store';
 import { type BeachWindow, findEarliestDaylightWindow } from '@/saved-beaches/earliestWindow';
-import type { SummaryState } from '@/summaries/hooks/useSummaries';
+import { type SummaryState, useIsCheckingNotices } from '@/summaries/hooks/useSummaries';
 import { useNow } from '@/time/clock';
+import { formatAge } from '@/time/durations';
 import { getHourStart } from '@/time/localTime';
+import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
+import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
@@ -44,33 +50,29 @@ function SeaCard({ headline, detail, href, children }: SeaCardProps): ReactNode 
   );
 }
 
-/** Keeps a value on one line with its label and unit. */
-function joinWords(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
-}
-
 function WindowCard({
   beach,
   summary,
   window,
-  isFetching,
-}: BeachWindow & { isFetching: boolean }): ReactNode {
+  isCheckingNotices,
+}: BeachWindow & { isCheckingNotices: boolean }): ReactNode {
   const now = useNow();
   const { wave, wind } = formatWindowPeaks(window, useUnits());
+  const peaks = [`waves ${wave}`, `wind ${wind}`].map(replaceBreakingSpaces).join(', ');
+  const warnings = listWindowWarnings(window, summary.notices, now, isCheckingNotices);
+  const staleTime = findStaleTime(listPlanningSeries(summary), now);
   return (
     <SeaCard
       headline={formatWindow(window, now, beach.timeZone)}
-      detail={`${beach.name} · ${joinWords(`waves ${wave}`)}, ${joinWords(`wind ${wind}`)}`}
+      detail={`${beach.name} · ${peaks}`}
       href={`/beaches/${beach.id}/plan`}
     >
-      <View style={styles.warnings}>
-        <WindowWarnings
-          window={window}
-          notices={summary.notices}
-          isCheckingNotices={isFetching}
-          appearance="badge"
-        />
-      </View>
+      <Row style={styles.warnings}>
+        <WarningBadges warnings={warnings} />
+        {staleTime !== null && (
+          <Badge icon={icons.clock} tone="notice" label={`Stale forecast, ${formatAge(staleTime, now)}`} />
+        )}
+      </Row>
     </SeaCard>
   );
 }
@@ -84,7 +86,7 @@ function NoWindowCard({ outlooks, beachCount }: { outlooks: Outlook[]; beachCoun
   const caveat = unknownCount > 0 ? `No forecast for ${unknownCount} of ${beachCount} beaches. ` : '';
   return (
     <SeaCard
-      headline={`None in the next ${Math.min(...hourCounts)} h`}
+      headline={formatNoWindow(Math.min(...hourCounts))}
       detail={`${caveat}Review your wave and wind limits.`}
       href="/limits"
     />
@@ -97,6 +99,7 @@ type NextWindowCardProps = { beaches: Beach[]; states: SummaryState[] };
 export function NextWindowCard({ beaches, states }: NextWindowCardProps): ReactNode {
   const { limits } = useUserData();
   const hourStart = getHourStart(useNow());
+  const isCheckingNotices = useIsCheckingNotices(states);
   const outlooks = beaches.flatMap((beach, index) => {
     const summary = states[index]?.summary;
     return summary ? [createOutlook(beach, summary, limits, hourStart)] : [];
@@ -104,7 +107,7 @@ export function NextWindowCard({ beaches, states }: NextWindowCardProps): ReactN
   const earliestWindow = findEarliestDaylightWindow(outlooks);
 
   if (earliestWindow) {
-    return <WindowCard {...earliestWindow} isFetching={states.some(({ isFetching }) => isFetching)} />;
+    return <WindowCard {...earliestWindow} isCheckingNotices={isCheckingNotices} />;
   }
   if (states.some(({ summary, isLoading }) => isLoading && !summary)) {
     return <SeaCard headline="Checking…" detail="Comparing the forecast with your limits." />;

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Beach } from '@/catalog/beaches';
-import { OUTLOOK_HOUR_COUNT } from '@/compare/outlook';
 import { getActiveNotices } from '@/notices/activeNotices';
 import { getNoticeTone } from '@/notices/presentation';
 import { FIT_STRIP_SIZES, FitStrip } from '@/planner/components/FitStrip';
 import { WarningLine } from '@/planner/components/WarningLine';
 import { useRatedHours } from '@/planner/hooks/useRatedHours';
+import { includesWarning } from '@/planner/warnings';
 import { findNextWindow } from '@/planner/windows';
 import { describeMissingWindow, describeWindow, listRowWarnings } from '@/saved-beaches/rowText';
 import type { BeachSummary } from '@/summaries/summary';
@@ -17,18 +17,19 @@ import { icons } from '@/ui/icons';
 import { Row } from '@/ui/Row';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme';
 
 const STRIP_HOUR_COUNT = 24;
 
-type RowOutlookProps = { beach: Beach; summary: BeachSummary; isFetching: boolean };
+type RowOutlookProps = { beach: Beach; summary: BeachSummary; isCheckingNotices: boolean };
 
-/** The next 24 hours as a strip, the next window, and the official notices. */
-export function RowOutlook({ beach, summary, isFetching }: RowOutlookProps): ReactNode {
+/** The next 24 hours as a strip, and the next window with its warnings. A badge marks alerts at other times. */
+export function RowOutlook({ beach, summary, isCheckingNotices }: RowOutlookProps): ReactNode {
   const now = useNow();
-  const hours = useRatedHours(summary.hours, beach, OUTLOOK_HOUR_COUNT);
+  const hours = useRatedHours(summary.hours, beach);
   const window = findNextWindow(hours);
+  const warnings = listRowWarnings(window, summary.notices, now, isCheckingNotices);
   const { alerts } = getActiveNotices(summary.notices, now);
+  const hasUnnamedAlert = alerts.some(({ event }) => !includesWarning(warnings, event));
   return (
     <View style={styles.outlook}>
       <FitStrip hours={hours.slice(0, STRIP_HOUR_COUNT)} />
@@ -41,7 +42,7 @@ export function RowOutlook({ beach, summary, isFetching }: RowOutlookProps): Rea
           ) : (
             <Text color="textSecondary">{describeMissingWindow(hours)}</Text>
           )}
-          {alerts[0] && (
+          {hasUnnamedAlert && alerts[0] && (
             <Badge
               icon={icons.warning}
               tone={getNoticeTone(alerts[0])}
@@ -49,9 +50,7 @@ export function RowOutlook({ beach, summary, isFetching }: RowOutlookProps): Rea
             />
           )}
         </Row>
-        {listRowWarnings(window, summary.notices, now, isFetching).map((warning) => (
-          <WarningLine key={warning.label} {...warning} />
-        ))}
+        <WarningLine warnings={warnings} />
       </View>
     </View>
   );
@@ -69,7 +68,7 @@ export function RowOutlookSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  outlook: { gap: spacing.sm, marginTop: spacing.xs },
+  outlook: { gap: 6, marginTop: 6 },
   text: { gap: 2 },
   windowLine: { minHeight: 24, alignContent: 'center' },
 });

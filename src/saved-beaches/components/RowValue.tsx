@@ -1,31 +1,43 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Reading } from '@/conditions/readings';
 import { MeasuredValue } from '@/readings/MeasuredValue';
+import { ReadingAge } from '@/readings/Provenance';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
 import type { Measurement } from '@/units/measurements';
 
-type RowValueProps = { label: string; measurement: Measurement | null; isLoading: boolean };
+type RowValueProps = {
+  label: string;
+  reading: Reading | undefined;
+  measurement: Measurement | null;
+  isLoading: boolean;
+};
 
-export function RowValue({ label, measurement, isLoading }: RowValueProps): ReactNode {
+/** A value between its label and its age. */
+export function RowValue({ label, reading, measurement, isLoading }: RowValueProps): ReactNode {
+  const isPending = isLoading && !measurement;
   return (
     <View style={styles.column}>
       <Text variant="caption" color="textSecondary">
         {label}
       </Text>
       <View style={styles.value}>
-        {isLoading && !measurement ? (
-          <Skeleton height={26} width={54} />
+        {isPending ? (
+          <Skeleton height={24} width={54} />
         ) : (
           <MeasuredValue measurement={measurement} size="value" />
         )}
       </View>
+      {reading?.observedAt && <ReadingAge kind={reading.kind} observedAt={reading.observedAt} />}
+      {isPending && <View style={styles.agePlaceholder} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { minWidth: 60 },
-  value: { minHeight: 34, marginTop: -2, justifyContent: 'center' },
+  column: { minWidth: 60, alignItems: 'flex-end' },
+  value: { minHeight: 34, marginVertical: -3, justifyContent: 'center' },
+  agePlaceholder: { height: 18 },
 });

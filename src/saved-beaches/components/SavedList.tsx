@@ -61,7 +61,7 @@ export function SavedList({ beachIds }: { beachIds: string[] }): ReactNode {
       }}
     >
       <OfflineBanner />
-      <RefreshFailure states={states} refresh={refresh} />
+      {states.some(({ summary, isError }) => summary && isError) && <RefreshFailure refresh={refresh} />}
       {beaches.length > 0 && <NextWindowCard beaches={beaches} states={states} />}
       <ReorderableList
         key={gestureResetKey}

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { useApi } from '@/api/client';
+import { useIsOffline } from '@/api/connection';
 import { createBeachQueryKey } from '@/api/queryClient';
 import type { BeachSummary } from '@/summaries/summary';
 import { createSummaryQuery, type SummaryResult } from '@/summaries/summaryQuery';
@@ -46,6 +47,11 @@ export function useSummary(beachId: string): SummaryState & Pick<UseQueryResult<
   return { ...getSummaryState(query), refetch: query.refetch };
 }
 
+/** The summary that Saved, Compare or the map has loaded, if any. It requests nothing. */
+export function useCachedSummary(beachId: string): BeachSummary | undefined {
+  return useQuery({ ...createSummaryQuery(useApi(), beachId), enabled: false }).data?.summary ?? undefined;
+}
+
 /** One state per id, in order. A state keeps its identity until it changes. */
 export function useSummaries(beachIds: readonly string[]): SummaryState[] {
   const api = useApi();
@@ -53,6 +59,11 @@ export function useSummaries(beachIds: readonly string[]): SummaryState[] {
     queries: beachIds.map((beachId) => createSummaryQuery(api, beachId)),
     combine: getSummaryStates,
   });
+}
+
+/** Whether newer notices are on their way. Offline, a running request is unlikely to bring any. */
+export function useIsCheckingNotices(states: readonly SummaryState[]): boolean {
+  return !useIsOffline() && states.some(({ isFetching }) => isFetching);
 }
 
 /** Requests the summaries of `beachIds` again. The result serves as the `query` of InlineFailure. */

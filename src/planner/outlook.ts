@@ -1,17 +1,27 @@
+import type { Schemas } from '@/api/types';
 import type { Beach } from '@/catalog/beaches';
-import { buildTimeline, getUpcomingRange, type RatedHour, rateHours } from '@/planner/timeline';
 import type { Limits } from '@/preferences/model';
 import type { BeachSummary } from '@/summaries/summary';
 
-/** The same span as Plan, so that every screen names the same window. */
+import { buildTimeline, getUpcomingRange, type RatedHour, rateHours } from './timeline';
+
+/** Plan, Saved and Compare look this far ahead, so that they name the same window. */
 export const OUTLOOK_HOUR_COUNT = 48;
 
 /** A beach's summary with its coming hours rated against the user's limits. */
 export type Outlook = { beach: Beach; summary: BeachSummary; hours: RatedHour[] };
 
+export function rateUpcomingHours(
+  forecastHours: readonly Schemas['PlanningHour'][],
+  beach: Beach,
+  limits: Limits,
+  now: number,
+): RatedHour[] {
+  return rateHours(buildTimeline(forecastHours, getUpcomingRange(now, OUTLOOK_HOUR_COUNT), beach), limits);
+}
+
 export function createOutlook(beach: Beach, summary: BeachSummary, limits: Limits, now: number): Outlook {
-  const timeline = buildTimeline(summary.hours, getUpcomingRange(now, OUTLOOK_HOUR_COUNT), beach);
-  return { beach, summary, hours: rateHours(timeline, limits) };
+  return { beach, summary, hours: rateUpcomingHours(summary.hours, beach, limits, now) };
 }
 
 /** How many hours ahead "no window" can be claimed: up to the first unknown hour. */
