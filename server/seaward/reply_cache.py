@@ -4,6 +4,7 @@ import asyncio
 import gzip
 import hashlib
 import re
+import time
 from dataclasses import dataclass
 from datetime import datetime
 from http import HTTPStatus
@@ -16,6 +17,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from seaward.services import Clock
 
 CACHED_PATH_PREFIXES = ("/beaches/", "/beach-summaries")
+PRIVATE_PATH_SUFFIX = "/visibility"
+WAIT_SECONDS_KEY = "seaward.reply_cache.wait_seconds"
 MAX_LIFETIME_SECONDS = 60
 MAX_STORE_BYTES = 32_000_000
 ENTRY_OVERHEAD_BYTES = 1_000
@@ -28,6 +31,11 @@ def set_public_cache(response: Response, lifetime_seconds: int) -> None:
     With a lifetime of 0 the reply is shared only among requests that were already waiting for it.
     """
     response.headers["Cache-Control"] = f"public, max-age=0, s-maxage={lifetime_seconds}"
+
+
+def get_wait_seconds(scope: Scope) -> float:
+    """How long the request waited for an identical one whose reply could not be shared."""
+    return float(scope.get(WAIT_SECONDS_KEY, 0))
 
 
 @dataclass(frozen=True)
@@ -53,13 +61,15 @@ class ReplyCacheMiddleware:
         self._running: dict[str, asyncio.Future[PublicReply | None]] = {}
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope.get("method") != "GET" or not scope["path"].startswith(CACHED_PATH_PREFIXES):
+        if scope.get("method") != "GET" or not _is_cached_path(scope["path"]):
             await self._app(scope, receive, send)
             return
         key = repr((scope["path"], scope["query_string"]))
         reply = self._get_unexpired_reply(key)
         if reply is None and key in self._running:
+            start = time.monotonic()
             reply = await asyncio.shield(self._running[key])
+            scope[WAIT_SECONDS_KEY] = time.monotonic() - start
         if reply is None:
             await self._run_route(key, scope, receive, send)
         else:
@@ -110,6 +120,10 @@ class ReplyCacheMiddleware:
             headers.append((b"content-length", b"%d" % len(body)))
         await send({"type": "http.response.start", "status": status.value, "headers": headers})
         await send({"type": "http.response.body", "body": body})
+
+
+def _is_cached_path(path: str) -> bool:
+    return path.startswith(CACHED_PATH_PREFIXES) and not path.endswith(PRIVATE_PATH_SUFFIX)
 
 
 def _build_public_reply(key: str, messages: list[Message], now: datetime) -> PublicReply | None:

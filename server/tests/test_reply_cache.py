@@ -3,9 +3,9 @@ import itertools
 
 import httpx
 import pytest
-from fastapi import FastAPI, Response
+from fastapi import FastAPI, Request, Response
 
-from seaward.reply_cache import ReplyCacheMiddleware, ReplyStore, set_public_cache
+from seaward.reply_cache import ReplyCacheMiddleware, ReplyStore, get_wait_seconds, set_public_cache
 
 
 @pytest.fixture
@@ -29,6 +29,11 @@ def app(clock, store):
             set_public_cache(response, lifetime)
         response.status_code = status
         return run_number
+
+    @app.get("/beaches/a/{resource}")
+    async def report_wait(resource: str, request: Request):
+        await asyncio.sleep(0)
+        return get_wait_seconds(request.scope) > 0
 
     return app
 
@@ -62,6 +67,18 @@ async def test_a_private_or_failed_reply_is_never_shared(client, path):
     run_numbers = await asyncio.gather(*(get_run_number(client, path) for _ in range(3)))
 
     assert sorted(run_numbers) == [1, 2, 3]
+
+
+async def test_a_route_can_deduct_the_wait_for_an_unshared_reply_from_its_timeout(client):
+    responses = await asyncio.gather(*(client.get("/beaches/a/marine-life") for _ in range(2)))
+
+    assert [response.json() for response in responses] == [False, True]
+
+
+async def test_requests_for_visibility_reports_do_not_wait_for_each_other(client):
+    responses = await asyncio.gather(*(client.get("/beaches/a/visibility") for _ in range(2)))
+
+    assert [response.json() for response in responses] == [False, False]
 
 
 async def test_concurrent_misses_run_the_route_once(client):

@@ -6,7 +6,6 @@ from datetime import datetime, timedelta
 from http import HTTPStatus
 
 import httpx
-from aiolimiter import AsyncLimiter
 
 from seaward.providers.budget import CallBudget
 from seaward.providers.call_queue import CallQueue
@@ -30,7 +29,6 @@ class ProviderChannel:
         self._budget = budget
         self._clock = clock
         self.queue = CallQueue(provider)
-        self._rate_limiter = AsyncLimiter(provider.calls_per_period, provider.period_seconds)
         self._throttled_until: datetime | None = None
 
     async def send(
@@ -59,7 +57,7 @@ class ProviderChannel:
                     await self._budget.spend(
                         self._provider, cost, caller.client_address, self._clock().date()
                     )
-                    await self._rate_limiter.acquire(cost)
+                    await self.queue.rate_limiter.acquire(cost)
                     async with asyncio.timeout(self._provider.timeout_seconds):
                         response = await self._download(url, headers)
         except (httpx.HTTPError, httpx.InvalidURL, TimeoutError) as error:

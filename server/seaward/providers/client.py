@@ -17,6 +17,7 @@ from seaward.providers.caller import Caller
 from seaward.providers.errors import BudgetExceededError, ProviderError, ProviderPendingError
 from seaward.providers.gateway import ProviderGateway
 from seaward.providers.request import ProviderBatch, ProviderRequest, ProviderResult
+from seaward.reply_cache import get_wait_seconds
 from seaward.settings import Settings
 
 T = TypeVar("T")
@@ -108,7 +109,8 @@ class ProviderClient:
     ) -> None:
         """Start one call for the distinct `items` whose value is missing or expired. `fetch` joins it."""
         requests = {item: build_request(item) for item in items}
-        await self._wait_for(self.gateway.start_load(list(filter(self._is_expired, requests.values()))))
+        expired_requests = list(filter(self._is_expired, requests.values()))
+        await self._wait_for(self.gateway.cache_loader.start_load(expired_requests))
         due_requests = {
             item: request
             for item, request in requests.items()
@@ -122,7 +124,7 @@ class ProviderClient:
         """Try PostgreSQL, then the provider. Return False if the deadline passed first."""
         if not self._is_expired(request):
             return True
-        if not await self._wait_for(self.gateway.start_load([request])):
+        if not await self._wait_for(self.gateway.cache_loader.start_load([request])):
             return False
         if not self._is_expired(request):
             return True
@@ -157,7 +159,7 @@ class ProviderClient:
 
 
 async def create_provider_client(request: Request) -> ProviderClient:
-    deadline = time.monotonic() + REQUEST_TIMEOUT_SECONDS
+    deadline = time.monotonic() + REQUEST_TIMEOUT_SECONDS - get_wait_seconds(request.scope)
     return ProviderClient(request.state.provider_gateway, Caller(get_client_key(request)), deadline)
 
 

@@ -8,7 +8,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import partial
 from http import HTTPStatus
-from typing import Any, TypeVar
+from typing import TypeVar
 
 import httpx
 from cachetools import LRUCache
@@ -16,6 +16,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from seaward.providers.budget import CallBudget
 from seaward.providers.cache import ProviderCache
+from seaward.providers.cache_loader import CacheLoader
 from seaward.providers.caller import Caller
 from seaward.providers.channel import ProviderChannel
 from seaward.providers.errors import BudgetExceededError, ProviderError
@@ -48,24 +49,17 @@ class ProviderGateway:
         self.settings = settings
         self.clock = clock
         self.cache = ProviderCache(database)
+        self.cache_loader = CacheLoader(self.cache, clock)
         self._budget = CallBudget(database, settings.session_secret.get_secret_value().encode())
         self._http_client = http_client
         self._channels: dict[Provider, ProviderChannel] = {}
         self._failures: LRUCache[str, Failure] = LRUCache(MAX_FAILURE_RECORDS)
-        self._loads = TaskRegistry()
         self._refreshes = TaskRegistry()
         self._low_priority_refreshes = TaskRegistry()
 
     def get_failure(self, request: ProviderRequest[T]) -> Failure | None:
         """The failure of the latest call for `request`, or None if it succeeded."""
         return self._failures.get(request.cache_key)
-
-    def start_load(self, requests: Sequence[ProviderRequest[T]]) -> set[asyncio.Task[None]]:
-        """Read `requests` from PostgreSQL into memory, sharing any read that is already running."""
-        unread = [request for request in requests if not self._loads.get(request.cache_key)]
-        if unread:
-            self._loads.start(_get_keys(unread), self.cache.load_into_memory(unread, self.clock()))
-        return {task for request in requests if (task := self._loads.get(request.cache_key))}
 
     def is_client_limited(self, provider: Provider, caller: Caller) -> bool:
         return self._budget.is_client_limited(provider, caller.client_address, self.clock().date())
@@ -94,7 +88,7 @@ class ProviderGateway:
         self._start_call(requests, batch.url, batch.cost, parse, caller)
 
     async def cancel_calls(self) -> None:
-        await self._loads.cancel_all()
+        await self.cache_loader.cancel_loads()
         await self._refreshes.cancel_all()
         await self._low_priority_refreshes.cancel_all()
 
@@ -129,7 +123,8 @@ class ProviderGateway:
         channel.queue.record_call(caller, cost)
         send = partial(channel.send, url, requests[0].headers, cost, caller, has_priority)
         refreshes = self._refreshes if has_priority else self._low_priority_refreshes
-        refreshes.start(_get_keys(requests), self._refresh(requests, send, parse))
+        task = asyncio.create_task(self._refresh(requests, send, parse))
+        refreshes.add([request.cache_key for request in requests], task)
 
     async def _refresh(
         self,
@@ -192,7 +187,3 @@ async def open_provider_gateway(
             yield gateway
         finally:
             await gateway.cancel_calls()
-
-
-def _get_keys(requests: Sequence[ProviderRequest[Any]]) -> list[str]:
-    return [request.cache_key for request in requests]

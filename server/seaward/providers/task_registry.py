@@ -1,6 +1,5 @@
 import asyncio
-from collections.abc import Coroutine, Sequence
-from typing import Any
+from collections.abc import Sequence
 
 
 class TaskRegistry:
@@ -13,11 +12,9 @@ class TaskRegistry:
         task = self._tasks.get(key)
         return task if task and not task.done() else None
 
-    def start(self, keys: Sequence[str], coroutine: Coroutine[Any, Any, None]) -> asyncio.Task[None]:
-        task = asyncio.create_task(coroutine)
+    def add(self, keys: Sequence[str], task: asyncio.Task[None]) -> None:
         self._tasks.update(dict.fromkeys(keys, task))
         task.add_done_callback(lambda _: self._remove(keys, task))
-        return task
 
     async def cancel_all(self) -> None:
         tasks = set(self._tasks.values())

@@ -5,6 +5,7 @@ from datetime import timedelta
 import httpx
 import pytest
 from pydantic import TypeAdapter
+from sqlalchemy import event
 from sqlmodel import func, select, update
 
 from seaward.database import create_database_engine
@@ -160,3 +161,15 @@ async def test_a_transaction_that_never_ends_is_abandoned(monkeypatch, engine):
     monkeypatch.setattr("seaward.providers.optional_database.TRANSACTION_TIMEOUT_SECONDS", 0.05)
 
     assert await OptionalDatabase(engine).run_transaction(lambda _connection: asyncio.Future()) is None
+
+
+async def test_concurrent_reads_share_one_query(gateway, other_gateway, engine):
+    requests = [build_request(path) for path in "abcde"]
+    for request in requests:
+        await create_client(gateway).fetch(request)
+    statements = []
+    event.listen(engine.sync_engine, "before_execute", lambda *arguments: statements.append(arguments))
+
+    results = await asyncio.gather(*map(create_client(other_gateway).fetch, requests))
+
+    assert ([result.value for result in results], len(statements)) == ([1, 2, 3, 4, 5], 1)

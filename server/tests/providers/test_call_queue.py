@@ -7,8 +7,8 @@ from tests.live_server import wait_until
 from tests.providers.counting_provider import build_request, create_client
 
 SERIAL = {"max_concurrency": 1}
-# A caller has priority for one call, and six low-priority calls fit in the hour.
-TEN_CALLS_AN_HOUR = {"max_concurrency": 1, "calls_per_period": 10, "period_seconds": 3600}
+# A caller has priority for one call, and low-priority calls leave ten available.
+TWENTY_CALLS_AN_HOUR = {"max_concurrency": 1, "calls_per_period": 20, "period_seconds": 3600}
 
 
 def start_calls(gateway, caller, paths, limits):
@@ -17,8 +17,8 @@ def start_calls(gateway, caller, paths, limits):
 
 def start_sweeps(gateway, client_count):
     for index in range(client_count):
-        paths = [f"{index}-{call_index}" for call_index in range(20)]
-        start_calls(gateway, Caller(f"sweeper {index}"), paths, TEN_CALLS_AN_HOUR)
+        paths = [f"{index}-{call_index}" for call_index in range(30)]
+        start_calls(gateway, Caller(f"sweeper {index}"), paths, TWENTY_CALLS_AN_HOUR)
 
 
 async def test_the_backlog_of_one_client_does_not_starve_another(gateway, provider_transport):
@@ -41,15 +41,15 @@ async def test_a_bulk_backlog_does_not_starve_the_same_client(gateway, provider_
 
 async def test_several_sweeps_leave_part_of_the_rate_for_others(gateway, provider_transport):
     async def has_sent_all_permitted_calls():
-        return len(provider_transport.requests) >= 3 + 6
+        return len(provider_transport.requests) >= 10
 
     start_sweeps(gateway, client_count=3)
     await wait_until(has_sent_all_permitted_calls)
 
-    assert (await create_client(gateway).fetch(build_request("other", **TEN_CALLS_AN_HOUR))).value == 10
+    assert (await create_client(gateway).fetch(build_request("other", **TWENTY_CALLS_AN_HOUR))).value == 11
 
 
 async def test_a_client_does_not_wait_for_a_call_that_a_sweep_has_queued(gateway):
     start_sweeps(gateway, client_count=1)
 
-    assert await create_client(gateway).fetch_or_none(build_request("0-19", **TEN_CALLS_AN_HOUR))
+    assert await create_client(gateway).fetch_or_none(build_request("0-29", **TWENTY_CALLS_AN_HOUR))
