@@ -27,7 +27,7 @@ def parse_arguments() -> argparse.Namespace:
 
 def main() -> None:
     arguments = parse_arguments()
-    settings = load_settings_or_exit(DevSettings)
+    settings = load_settings_or_exit(DevSettings, hint="Copy .env.example to .env, and edit it as needed.")
     # Uvicorn re-raises SIGTERM after shutdown. The default action would skip dropping the database.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     with ExitStack() as stack:

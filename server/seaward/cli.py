@@ -26,12 +26,12 @@ JONES_BEACH_ID = "ny556753"
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
 
-def load_settings_or_exit(settings_type: type[SettingsT]) -> SettingsT:
+def load_settings_or_exit(settings_type: type[SettingsT], hint: str = "") -> SettingsT:
     try:
         return settings_type()
     except ValidationError as error:
         causes = [f"{str(cause['loc'][0]).upper()}: {cause['msg']}" for cause in error.errors()]
-        sys.exit(f"Invalid settings. {'; '.join(causes)}.")
+        sys.exit(f"Invalid settings. {'; '.join(causes)}. {hint}".rstrip())
 
 
 def run_server(arguments: argparse.Namespace) -> None:
