@@ -27,7 +27,7 @@ test('acceptance 3: a close buoy that reported an hour ago gives an observed wat
 
   const waterCard = getCard(page, 'Water');
   await expect(waterCard).toContainText('77 °F');
-  await expect(waterCard).toContainText(/NOAA NDBC, .+ mi away · 1\sh\sago/);
+  await expect(waterCard).toContainText(/NOAA NDBC, .+\smi away · 1\sh\sago/);
   await expect(waterCard).toContainText('Observed');
 });
 

@@ -8,6 +8,7 @@ import { advanceTime, pressButton } from '@/tests/support/interactions';
 import { mockServer, NOW, renderApp } from '@/tests/support/renderApp';
 import {
   createConditions,
+  createForecast,
   createReadings,
   createTides,
   createTidesWithoutStation,
@@ -145,6 +146,33 @@ describe('readings', () => {
     await advanceTime();
 
     expect(getCard('Water')).toHaveTextContent(/65/);
+  });
+});
+
+describe('thunderstorms', () => {
+  function serveStormAtHour(stormHour: number) {
+    const forecast = createForecast((hour) => ({ thunder: hour === stormHour }));
+    mockServer.onGet(`/beaches/${JONES_BEACH_ID}/forecast`).reply(200, forecast);
+  }
+
+  test('a storm later in the day is announced', async () => {
+    serveStormAtHour(15);
+    await openBeach();
+
+    expect(getCard('Weather')).toHaveTextContent(/From 3 PM/);
+  });
+
+  test('a storm in the current forecast hour overrides an older reading', async () => {
+    serveStormAtHour(9);
+    await openBeach();
+
+    expect(getCard('Weather')).toHaveTextContent(/Expected/);
+  });
+
+  test('without a forecast only the current hour is described', async () => {
+    await openBeach();
+
+    expect(getCard('Weather')).toHaveTextContent(/Not this hour/);
   });
 });
 

@@ -6,6 +6,7 @@ import { findReading, type Reading } from '@/conditions/readings';
 import { useUnits } from '@/preferences/store';
 import { InlineFailure } from '@/readings/LoadFailure';
 import { SourceProvenance } from '@/readings/SourceProvenance';
+import { preventLineBreaks } from '@/ui/preventLineBreaks';
 import { Text } from '@/ui/Text';
 import { formatMeasurement, measureDistance, type Units } from '@/units/measurements';
 
@@ -24,7 +25,8 @@ const METRIC_LABELS: Record<Schemas['Metric'], string> = {
 
 function describeSource({ source, station }: Reading, units: Units): string {
   if (!station) return source;
-  return `${source}, ${station.name}, ${formatMeasurement(measureDistance(station.distanceMi, units))} away`;
+  const distance = formatMeasurement(measureDistance(station.distanceMi, units));
+  return `${source}, ${station.name}, ${preventLineBreaks(distance)} away`;
 }
 
 type ReadingSourcesProps = { metrics: Schemas['Metric'][]; subject: string; query: ConditionsQuery };

@@ -24,7 +24,7 @@ export function WaterCard({ beach }: { beach: Beach }): ReactNode {
   ].filter(Boolean);
 
   return (
-    <ReadingCard icon={icons.thermometer} title="Water" subject={SUBJECT} query={query} contentHeight={88}>
+    <ReadingCard icon={icons.thermometer} title="Water" subject={SUBJECT} query={query} contentHeight={82}>
       {({ readings }) => (
         <>
           <MeasuredValue measurement={measureTemperature(getReadingValue(readings, 'water_temp'), units)} />

@@ -1,9 +1,9 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
 import { useForecast } from '@/conditions/queries';
+import { listUpcomingHours } from '@/conditions/upcomingHours';
 import { useUnits } from '@/preferences/store';
 import { useNow } from '@/time/clock';
 import { Text } from '@/ui/Text';
@@ -22,10 +22,8 @@ export function WaveTrend({ beachId }: { beachId: string }): ReactNode {
   const colors = useColors();
   const units = useUnits();
   const now = useNow();
-  const heights = (useForecast(beachId).data?.hours ?? [])
-    .filter(({ time }) => Date.parse(time) + millisecondsInHour > now)
-    .slice(0, HOUR_COUNT)
-    .flatMap(({ waveHeightFt }) => waveHeightFt ?? []);
+  const hours = listUpcomingHours(useForecast(beachId).data, now, HOUR_COUNT);
+  const heights = hours.flatMap(({ waveHeightFt }) => waveHeightFt ?? []);
   if (heights.length < HOUR_COUNT) return null;
 
   const [lowest, highest] = [Math.min(...heights), Math.max(...heights)];

@@ -7,24 +7,15 @@ import { useUnits } from '@/preferences/store';
 import { MeasuredValue } from '@/readings/MeasuredValue';
 import type { IconSymbol } from '@/ui/icons';
 import { Row } from '@/ui/Row';
-import { Text } from '@/ui/Text';
 import { measurePercentage, measureTemperature } from '@/units/measurements';
 
 import { LabeledValue } from './LabeledValue';
 import { ReadingCard } from './ReadingCard';
 import { ReadingSources } from './ReadingSources';
+import { ThunderValue } from './ThunderValue';
 
 const SUBJECT = 'the weather';
 const WEATHER_ICON: IconSymbol = { ios: 'cloud.sun', android: 'partly_cloudy_day' };
-
-function ThunderValue({ thunder }: { thunder: number | null }): ReactNode {
-  if (thunder === null) return <MeasuredValue measurement={null} size="value" />;
-  return (
-    <Text variant="heading" color={thunder ? 'notice' : 'text'}>
-      {thunder ? 'Expected' : 'Not expected'}
-    </Text>
-  );
-}
 
 export function WeatherCard({ beach }: { beach: Beach }): ReactNode {
   const query = useConditions(beach.id);
@@ -47,7 +38,7 @@ export function WeatherCard({ beach }: { beach: Beach }): ReactNode {
               />
             </LabeledValue>
             <LabeledValue label="Thunderstorms">
-              <ThunderValue thunder={getReadingValue(readings, 'thunder')} />
+              <ThunderValue beach={beach} thunder={getReadingValue(readings, 'thunder')} />
             </LabeledValue>
           </Row>
           <ReadingSources metrics={['air_temp', 'rain_chance', 'thunder']} subject={SUBJECT} query={query} />
