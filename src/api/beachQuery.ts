@@ -29,15 +29,23 @@ export async function fetchBeachResource<Resource extends BeachResource>(
   return data;
 }
 
-/** The query for one of a beach's public resources, which is kept on the device for offline use. */
+/**
+ * The query for one of a beach's public resources, which is kept on the device for offline use.
+ * `mergeReplies` can fill the failed parts of a reply from the cached one.
+ */
 export function createBeachQuery<Resource extends BeachResource>(
   api: AxiosInstance,
   beachId: string,
   resource: Resource,
+  mergeReplies?: (cached: BeachReply<Resource>, received: BeachReply<Resource>) => BeachReply<Resource>,
 ): BeachQueryOptions<BeachReply<Resource>> {
   return {
     queryKey: createBeachQueryKey(beachId, resource),
-    queryFn: () => fetchBeachResource(api, beachId, resource),
+    async queryFn({ client, queryKey }) {
+      const received = await fetchBeachResource(api, beachId, resource);
+      const cached = client.getQueryData<BeachReply<Resource>>(queryKey);
+      return cached && mergeReplies ? mergeReplies(cached, received) : received;
+    },
   };
 }
 

@@ -1,5 +1,6 @@
 import type { Beach } from '@/catalog/beaches';
 import { formatDayAndTime, formatDayName, getLocalHour } from '@/time/localTime';
+import { preventLineBreaks } from '@/ui/preventLineBreaks';
 
 import type { AlertNotice, AlertSummary, RiskLevel, RiskSummary } from './types';
 
@@ -29,9 +30,8 @@ export function getDefaultRiskLabel(beach: Beach): string {
 
 /** "NWS Upton NY · issued 4:02 AM · until 9 PM", with the start of an alert that is still ahead. */
 export function formatAlertSource(alert: AlertNotice, now: number, timeZone: string): string {
-  // No-break spaces keep each time on one line with its label.
   const formatTime = (label: string, time: string): string =>
-    `${label} ${formatDayAndTime(Date.parse(time), now, timeZone)}`.replaceAll(' ', '\u00A0');
+    preventLineBreaks(`${label} ${formatDayAndTime(Date.parse(time), now, timeZone)}`);
   return [
     alert.agency,
     formatTime('issued', alert.issued),

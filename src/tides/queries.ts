@@ -6,7 +6,12 @@ import {
 } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
-import { type BeachQueryOptions, fetchBeachResource, useScreenQuery } from '@/api/beachQuery';
+import {
+  type BeachQueryOptions,
+  createBeachQuery,
+  fetchBeachResource,
+  useScreenQuery,
+} from '@/api/beachQuery';
 import { useApi } from '@/api/client';
 import { createBeachQueryKey } from '@/api/queryClient';
 import type { Schemas } from '@/api/types';
@@ -16,12 +21,8 @@ import { fillFailedDays } from './mergeTides';
 type Tides = Schemas['Tides'];
 
 export function createTidesQuery(api: AxiosInstance, beachId: string): BeachQueryOptions<Tides> {
-  return {
-    queryKey: createBeachQueryKey(beachId, 'tides'),
-    // Predictions do not change, so a day that loaded once survives a refresh in which it fails.
-    queryFn: async ({ client, queryKey }) =>
-      fillFailedDays(await fetchBeachResource(api, beachId, 'tides'), client.getQueryData<Tides>(queryKey)),
-  };
+  // Predictions do not change, so a day that loaded once survives a refresh in which it fails.
+  return createBeachQuery(api, beachId, 'tides', (cached, received) => fillFailedDays(received, cached));
 }
 
 export function useTides(beachId: string): UseQueryResult<Tides> {

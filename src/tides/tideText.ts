@@ -1,5 +1,6 @@
-import { formatCountdown } from '@/time/durations';
+import { formatTimeUntil } from '@/time/durations';
 import { formatDayAndTime } from '@/time/localTime';
+import { preventLineBreaks } from '@/ui/preventLineBreaks';
 import { formatMeasurement, measureHeight, type Units, UNKNOWN_TEXT } from '@/units/measurements';
 
 import type { TideState, TideTurn } from './tideCurve';
@@ -16,7 +17,7 @@ export function describeTurn({ isHigh, heightFt }: TideTurn, units: Units): stri
 
 /** "High 4.3 ft in 3 h 17 min". */
 export function describeNextTurn({ to }: TideState, now: number, units: Units): string {
-  return `${describeTurn(to, units)} ${formatCountdown(to.time, now)}`;
+  return `${describeTurn(to, units)} in ${preventLineBreaks(formatTimeUntil(to.time, now))}`;
 }
 
 /** "2.1 ft at 3:20 PM". */

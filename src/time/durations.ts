@@ -10,11 +10,16 @@ export function formatAge(time: number, now: number): string {
   return `${Math.floor(hourCount / 24)} days ago`;
 }
 
-/** The time from `now` to `time`: "in 17 min", "in 3 h" or "in 3 h 17 min". */
-export function formatCountdown(time: number, now: number): string {
+/** The time from `now` to `time`: "17 min", "3 h" or "3 h 17 min". */
+export function formatTimeUntil(time: number, now: number): string {
   const totalMinutes = differenceInMinutes(time, now, { roundingMethod: 'ceil' });
   const hourCount = Math.floor(totalMinutes / 60);
   const minuteCount = totalMinutes % 60;
-  if (hourCount === 0) return `in ${minuteCount} min`;
-  return minuteCount === 0 ? `in ${hourCount} h` : `in ${hourCount} h ${minuteCount} min`;
+  if (hourCount === 0) return `${minuteCount} min`;
+  return minuteCount === 0 ? `${hourCount} h` : `${hourCount} h ${minuteCount} min`;
+}
+
+/** "in 3 h 17 min". */
+export function formatCountdown(time: number, now: number): string {
+  return `in ${formatTimeUntil(time, now)}`;
 }

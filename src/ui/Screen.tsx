@@ -13,7 +13,7 @@ import { spacing, useColors } from './theme';
 /** The pull-to-refresh control of a scroll view. It spins until `onRefresh` settles. */
 export function useRefreshControl(
   onRefresh?: () => Promise<unknown>,
-  appearance?: Pick<RefreshControlProps, 'tintColor' | 'progressViewOffset'>,
+  appearance?: Pick<RefreshControlProps, 'tintColor' | 'progressViewOffset' | 'style'>,
 ): ScrollViewProps['refreshControl'] {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -35,7 +35,7 @@ export function useRefreshControl(
 
 type ScreenProps = ScrollViewProps & { onRefresh?: () => Promise<unknown>; ref?: Ref<ScrollView> };
 
-/** A scrolling column of cards that stays clear of the home bar, the tab bar and the keyboard. */
+/** A scrolling column of cards that stays clear of the home bar, the tab bar and, on iOS, the keyboard. */
 export function Screen({ onRefresh, contentContainerStyle, ...props }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);

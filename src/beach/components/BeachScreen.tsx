@@ -32,7 +32,7 @@ export function BeachScreen({ beach }: { beach: Beach }): ReactNode {
         type: 'active',
         predicate: ({ queryKey }) => queryKey.includes(beach.id),
       }),
-    { tintColor: colors.onArtwork, progressViewOffset: headerHeight },
+    { tintColor: colors.onArtwork, progressViewOffset: headerHeight, style: styles.refreshControl },
   );
 
   useEffect(() => addRecentBeach(beach.id), [beach.id]);
@@ -65,5 +65,7 @@ export function BeachScreen({ beach }: { beach: Beach }): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   overscroll: { position: 'absolute', top: 0, left: 0, right: 0, height: '50%' },
+  // iOS draws the spinner behind the content, where the sky would cover it.
+  refreshControl: { zIndex: 1 },
   cards: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

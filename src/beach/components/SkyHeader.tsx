@@ -7,6 +7,7 @@ import { type Beach, formatBeachLocation } from '@/catalog/beaches';
 import { useNow } from '@/time/clock';
 import { formatClockTime } from '@/time/localTime';
 import { getSunAltitudeDeg } from '@/time/sun';
+import { preventLineBreaks } from '@/ui/preventLineBreaks';
 import { Text } from '@/ui/Text';
 import { spacing, useColors, useIsDarkScheme } from '@/ui/theme';
 
@@ -69,7 +70,7 @@ export function SkyHeader({ beach, topInset }: { beach: Beach; topInset: number 
           {beach.name}
         </Text>
         <Text color="onArtwork">
-          {formatBeachLocation(beach)} · {formatClockTime(now, beach.timeZone)}
+          {formatBeachLocation(beach)} · {preventLineBreaks(formatClockTime(now, beach.timeZone))}
         </Text>
       </View>
       <Svg

@@ -6,6 +6,7 @@ import { useUnits } from '@/preferences/store';
 import { useNow } from '@/time/clock';
 import { formatAge } from '@/time/durations';
 import { Badge } from '@/ui/Badge';
+import { preventLineBreaks } from '@/ui/preventLineBreaks';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { formatMeasurement, measureDistance } from '@/units/measurements';
@@ -14,7 +15,7 @@ import { formatMeasurement, measureDistance } from '@/units/measurements';
 export function MarineLifeSource({ marineLife }: { marineLife: MarineLife }): ReactNode {
   const now = useNow();
   const searchRadius = formatMeasurement(measureDistance(marineLife.radiusMi, useUnits()));
-  const age = formatAge(Date.parse(marineLife.fetchedAt), now).replaceAll(' ', '\u00A0');
+  const age = preventLineBreaks(formatAge(Date.parse(marineLife.fetchedAt), now));
   return (
     <Row>
       <Text variant="caption" color="textSecondary" style={styles.text}>

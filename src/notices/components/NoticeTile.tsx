@@ -47,8 +47,10 @@ export function EmptyTile({ title, state, noneCaption, query }: EmptyTileProps):
   if (state === 'loading') {
     return (
       <NoticeTile title={title}>
-        <Skeleton height={22} width={104} />
-        <View style={styles.sourceSkeleton}>
+        <View style={styles.skeletonLine}>
+          <Skeleton height={18} width={104} />
+        </View>
+        <View style={styles.skeletonLine}>
           <Skeleton height={14} width={84} />
         </View>
       </NoticeTile>
@@ -81,5 +83,5 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 2, paddingVertical: spacing.md },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   title: { flexShrink: 1 },
-  sourceSkeleton: { paddingVertical: 2 },
+  skeletonLine: { paddingVertical: 2 },
 });

@@ -2,9 +2,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { type BeachQueryOptions, fetchBeachResource, useScreenQuery } from '@/api/beachQuery';
+import { type BeachQueryOptions, createBeachQuery, useScreenQuery } from '@/api/beachQuery';
 import { useApi } from '@/api/client';
-import { createBeachQueryKey, getRefreshIntervalMs } from '@/api/queryClient';
+import { getRefreshIntervalMs } from '@/api/queryClient';
 import { mergeNotices } from '@/notices/mergeNotices';
 import type { BeachNotices } from '@/notices/types';
 
@@ -16,11 +16,7 @@ function hasIncompleteCheck({ checks }: BeachNotices): boolean {
 
 export function createNoticesQuery(api: AxiosInstance, beachId: string): BeachQueryOptions<BeachNotices> {
   return {
-    queryKey: createBeachQueryKey(beachId, 'notices'),
-    async queryFn({ client, queryKey }) {
-      const received = await fetchBeachResource(api, beachId, 'notices');
-      return mergeNotices(client.getQueryData<BeachNotices>(queryKey), received);
-    },
+    ...createBeachQuery(api, beachId, 'notices', mergeNotices),
     refetchInterval: ({ state }) =>
       getRefreshIntervalMs(state, hasIncompleteCheck, NOTICES_REFRESH_INTERVAL_MS),
   };

@@ -16,6 +16,7 @@ import { formatDayAndTime } from '@/time/localTime';
 import { Card, CardHeader } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
+import { preventLineBreaks } from '@/ui/preventLineBreaks';
 import { Row } from '@/ui/Row';
 import { Skeleton } from '@/ui/Skeleton';
 import { Text } from '@/ui/Text';
@@ -24,7 +25,7 @@ import { formatMeasurement, measureDistance } from '@/units/measurements';
 
 import { TideChart } from './TideChart';
 
-const CONTENT_HEIGHT = 304;
+const CONTENT_HEIGHT = 300;
 
 /** Renders nothing on the Great Lakes, and one line where no station is close enough. */
 export function TideCard({ beach }: { beach: Beach }): ReactNode {
@@ -82,7 +83,7 @@ function TideDetails({ beach, station, segments }: TideDetailsProps): ReactNode 
     .map(({ to }) => to)
     .filter(({ time }) => time > now)
     .slice(0, 2);
-  const distance = formatMeasurement(measureDistance(station.distanceMi, units));
+  const distance = preventLineBreaks(formatMeasurement(measureDistance(station.distanceMi, units)));
   return (
     <>
       <TideChart beach={beach} segments={segments} />
