@@ -14,7 +14,7 @@ type EventSocketOptions = {
   onEvent: (event: LiveEvent) => void;
 };
 
-export type EventSocket = { sendSubscription: () => void; close: () => void };
+type EventSocket = { sendSubscription: () => void; close: () => void };
 
 /** Connects to `WS /events`, and reconnects with backoff until it is closed. */
 export function openEventSocket({ apiUrl, getToken, getBeachIds, onEvent }: EventSocketOptions): EventSocket {

@@ -13,13 +13,8 @@ const DECIMAL_PATTERN = /^(\d+\.?|\d*\.\d{1,2})$/;
 const CONTROL_CHARACTER_PATTERN = /(?![\t\n\r])\p{Cc}/gu;
 
 export const VISIBILITY_UNITS = {
-  feet: { symbol: 'ft', feetPerUnit: 1, range: '0 to 100 ft', suggestions: [5, 10, 20, 30, 50] },
-  meters: {
-    symbol: 'm',
-    feetPerUnit: 1 / METERS_PER_FOOT,
-    range: '0 to 30 m',
-    suggestions: [1, 3, 5, 10, 15],
-  },
+  feet: { symbol: 'ft', feetPerUnit: 1, range: '0 to 100 ft', suggestions: [5, 15, 30, 60] },
+  meters: { symbol: 'm', feetPerUnit: 1 / METERS_PER_FOOT, range: '0 to 30 m', suggestions: [2, 5, 10, 20] },
 };
 
 /** Parses a distance typed in `lengthUnit`, with or without its symbol, into feet. */

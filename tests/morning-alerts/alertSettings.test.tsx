@@ -56,11 +56,11 @@ test('a step of the slider moves the time by 15 minutes', async () => {
 });
 
 test('the sheet leads to the limits that the alert uses', async () => {
-  await renderAppAsMember(SHEET_URL);
+  const { getPathname } = await renderAppAsMember(SHEET_URL);
 
   await pressButton(/^Your limits/);
 
-  expect(screen).toHavePathname('/limits');
+  expect(getPathname()).toBe('/limits');
 });
 
 test('a denial at the prompt links to the system’s settings', async () => {
@@ -137,9 +137,9 @@ test('Settings shows a long list of beaches on request', async () => {
 });
 
 test('the Beach screen shows the alert’s time and opens its sheet', async () => {
-  await renderWithAlert(`/beaches/${JONES_BEACH_ID}`);
+  const { getPathname } = await renderWithAlert(`/beaches/${JONES_BEACH_ID}`);
 
   await pressButton(/On · 6:00 AM EDT/);
 
-  expect(screen).toHavePathname(SHEET_URL);
+  expect(getPathname()).toBe(SHEET_URL);
 });

@@ -116,12 +116,12 @@ test('a token that could not be read is tried again after a minute', async () =>
 });
 
 test.each(['/settings', SHEET_URL, '/'])('a tap opens Saved from %s', async (url) => {
-  const { notifications } = await renderWithAlert(url);
+  const { notifications, getPathname } = await renderWithAlert(url);
 
   act(() => notifications.device.tapListeners.forEach((listener) => listener()));
   await advanceTime();
 
-  expect(screen).toHavePathname('/');
+  expect(getPathname()).toBe('/');
 });
 
 test('a tap requests the saved beaches again', async () => {
@@ -141,8 +141,8 @@ test('a tap that launched the app opens Saved', async () => {
     return () => undefined;
   };
 
-  await renderApp('/settings', { notifications });
+  const { getPathname } = await renderApp('/settings', { notifications });
   await advanceTime();
 
-  expect(screen).toHavePathname('/');
+  expect(getPathname()).toBe('/');
 });

@@ -26,7 +26,7 @@ export function EmailSheet({ reason }: { reason: string }): ReactNode {
     <Sheet title="Sign in" subtitle={reason}>
       <TextField
         label="Email"
-        placeholder="name@example.com"
+        placeholder="you@example.com"
         hint={`We’ll email you an ${CODE_DIGIT_COUNT}-digit code. New here? The same code creates your account.`}
         error={request.isError ? describeSignInError(request.error) : undefined}
         value={emailText}

@@ -34,7 +34,7 @@ async function writeRegistration(
   return null;
 }
 
-export type PushRegistration = { hasFailed: boolean; isFetching: boolean; retry: () => void };
+type PushRegistration = { hasFailed: boolean; isFetching: boolean; retry: () => void };
 
 /** Keeps the server's record of this phone in step with its permission and its token. */
 export function usePushRegistration(): PushRegistration {
