@@ -24,7 +24,12 @@ export async function startDevServer() {
   serverProcess.stderr.on('data', (chunk) => (errorOutput += chunk));
 
   /** Calls the API and its /dev controls, and throws on an error status. */
-  const api = await request.newContext({ baseURL: url, failOnStatusCode: true });
+  const api = await request.newContext({
+    baseURL: url,
+    failOnStatusCode: true,
+    // The server can close an idle connection just as a request reuses it.
+    extraHTTPHeaders: { Connection: 'close' },
+  });
   const readiness = expect(() => api.get('/health/ready')).toPass({ timeout: 60_000, intervals: [250] });
   await Promise.race([readiness, once(serverProcess, 'close')]);
   if (serverProcess.exitCode !== null) throw new Error(`The dev server exited: ${errorOutput}`);
