@@ -16,8 +16,8 @@ async def _create_expiring_rows(client, mailbox, member_headers, other_member_he
     [
         ({"minutes": 9}, set()),
         ({"minutes": 10}, {"sign_in_request"}),
-        ({"hours": 1}, {"sign_in_request", "rate_limit_counter"}),
-        ({"hours": 12}, {"sign_in_request", "rate_limit_counter", "visibility_report", "visibility_flag"}),
+        ({"hours": 12}, {"sign_in_request", "visibility_report", "visibility_flag"}),
+        ({"days": 1}, {"sign_in_request", "rate_limit_counter", "visibility_report", "visibility_flag"}),
     ],
 )
 async def test_rows_are_purged_once_they_expire(engine, clock, elapsed, expected_purged_tables):
