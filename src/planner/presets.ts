@@ -2,7 +2,7 @@ import { setCustomLimits, updateLimits } from '@/preferences/actions';
 import type { Limits } from '@/preferences/model';
 import { userDataState } from '@/preferences/store';
 
-export type Preset = { name: string; limits: Limits };
+type Preset = { name: string; limits: Limits };
 
 const ANY_DIRECTION = { avoidOnshore: false, avoidOffshore: false };
 

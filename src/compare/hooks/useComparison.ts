@@ -13,7 +13,7 @@ import { useIsCheckingNotices, useSummaries, useSummaryRefresh } from '@/summari
 import { hasUnansweredSource, isForecastUnanswered } from '@/summaries/summary';
 import { useNow } from '@/time/clock';
 
-export type ComparisonState = {
+type ComparisonState = {
   rows: ComparisonRow[];
   /** No beach has values, and none is loading. */
   hasFailed: boolean;

@@ -11,11 +11,9 @@ type WindowWarningsProps = {
   window: FitWindow;
   /** Without a reply, the warnings say that notices could not be checked. */
   notices: NoticeSet | null | undefined;
-  /** Set while the request for `notices` is still running. */
-  isCheckingNotices?: boolean;
 };
 
 /** Renders nothing if the window has no warning. */
-export function WindowWarnings({ window, notices, isCheckingNotices }: WindowWarningsProps): ReactNode {
-  return <WarningLine warnings={listWindowWarnings(window, notices, useNow(), isCheckingNotices)} />;
+export function WindowWarnings({ window, notices }: WindowWarningsProps): ReactNode {
+  return <WarningLine warnings={listWindowWarnings(window, notices, useNow())} />;
 }

@@ -99,7 +99,7 @@ export function BeachCard({ beach, isDisabled }: { beach: Beach; isDisabled: boo
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
   content: { padding: spacing.lg, paddingVertical: spacing.md, gap: 2 },
-  header: { alignItems: 'flex-start' },
+  header: { alignItems: 'flex-start', justifyContent: 'flex-end' },
   // The values move to a line of their own when they would leave the name less than this share.
   names: { flexGrow: 1, flexBasis: '32%', gap: 2, paddingTop: 2 },
   longNames: { flexBasis: '100%' },

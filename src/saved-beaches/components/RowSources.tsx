@@ -41,6 +41,6 @@ export function RowSources({ waterTemp, waveHeight }: RowSourcesProps): ReactNod
 
 const styles = StyleSheet.create({
   sources: { rowGap: 0 },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%' },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '100%' },
   text: { flexShrink: 1 },
 });
