@@ -12,13 +12,28 @@ from sqlmodel import SQLModel
 
 from dev.database import create_temporary_database
 from dev.mailbox import Mailbox
+from dev.providers.transport import STAND_IN_URLS, StandInTransport
 from dev.settings import DevSettings
 from seaward.database import create_database_engine, migrate_database
 from seaward.main import create_app
+from seaward.providers.client import ProviderClient
+from seaward.providers.gateway import open_provider_gateway
 from seaward.services import Services
 from seaward.settings import DatabaseSettings
 from tests.api import sign_in
 from tests.live_server import run_server
+
+TEST_TIMEOUT_SECONDS = 120
+EXTENDED_TIMEOUTS = [
+    "seaward.beach_summaries.service.TIMEOUT_SECONDS",
+    "seaward.database.POOL_TIMEOUT_SECONDS",
+    "seaward.database.REQUEST_SESSION_TIMEOUT_SECONDS",
+    "seaward.mail.SMTP_TIMEOUT_SECONDS",
+    "seaward.morning_alerts.job.OUTLOOK_TIMEOUT_SECONDS",
+    "seaward.notices.service.UV_TIMEOUT_SECONDS",
+    "seaward.providers.client.REQUEST_TIMEOUT_SECONDS",
+    "seaward.providers.optional_database.TRANSACTION_TIMEOUT_SECONDS",
+]
 
 hypothesis.settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=[hypothesis.HealthCheck.too_slow]
@@ -43,6 +58,13 @@ class FakeClock:
 
     def advance(self, **duration):
         self.now += timedelta(**duration)
+
+
+@pytest.fixture(autouse=True)
+def extend_timeouts(monkeypatch):
+    """A slow machine must not turn a reply into a timeout. A test of a timeout sets its own value."""
+    for name in EXTENDED_TIMEOUTS:
+        monkeypatch.setattr(name, TEST_TIMEOUT_SECONDS)
 
 
 @pytest.fixture(scope="session")
@@ -75,7 +97,7 @@ async def engine(database_url):
 
 @pytest.fixture
 def settings(database_url):
-    return DevSettings(_env_file=None, database_url=database_url)
+    return DevSettings(_env_file=None, database_url=database_url, **STAND_IN_URLS)
 
 
 @pytest.fixture
@@ -89,8 +111,19 @@ def mailbox():
 
 
 @pytest.fixture
-def provider_transport():
-    return httpx.MockTransport(lambda _request: httpx.Response(503))
+def provider_transport(clock):
+    return StandInTransport(clock)
+
+
+@pytest.fixture
+async def gateway(settings, engine, provider_transport, clock):
+    async with open_provider_gateway(settings, engine, provider_transport, clock) as gateway:
+        yield gateway
+
+
+@pytest.fixture
+def provider_client(gateway):
+    return ProviderClient.create_for_job(gateway, TEST_TIMEOUT_SECONDS)
 
 
 @pytest.fixture

@@ -11,9 +11,6 @@ from schemathesis.specs.openapi import checks
 
 from seaward.catalog import load_beaches
 from seaward.main import create_api
-from tests.stand_ins import extend_request_timeouts, provider_transport, settings
-
-__all__ = ["extend_request_timeouts", "provider_transport", "settings"]
 
 EXAMPLE_COUNT = 20
 OPERATIONS = [

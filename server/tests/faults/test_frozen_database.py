@@ -56,6 +56,7 @@ def freeze_database(proxy, monkeypatch):
     def freeze_database():
         with proxy.freeze(), monkeypatch.context() as patch:
             patch.setattr("seaward.database.REQUEST_SESSION_TIMEOUT_SECONDS", 0.2)
+            patch.setattr("seaward.providers.optional_database.TRANSACTION_TIMEOUT_SECONDS", 0.2)
             yield
 
     return freeze_database

@@ -2,9 +2,6 @@ import pytest
 
 from seaward.providers.gateway import open_provider_gateway
 from tests.providers.counting_provider import CountingTransport
-from tests.stand_ins import gateway
-
-__all__ = ["gateway"]
 
 
 @pytest.fixture

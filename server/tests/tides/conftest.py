@@ -1,3 +1,0 @@
-from tests.stand_ins import extend_request_timeouts, gateway, provider_client, provider_transport, settings
-
-__all__ = ["extend_request_timeouts", "gateway", "provider_client", "provider_transport", "settings"]
