@@ -8,17 +8,17 @@ from typing import Any
 import httpx
 
 from seaward.catalog import Beach
-from seaward.conditions.primary_model import get_forecast_point
+from seaward.conditions.primary_model import create_endpoints, get_forecast_point
 from seaward.database import create_database_engine
 from seaward.geo import Point
-from seaward.providers import epa_uv, erddap, inaturalist, ndbc, nws_alerts, nws_surf_zone, open_meteo
+from seaward.providers import epa_uv, erddap, inaturalist, ndbc, nws_alerts, nws_surf_zone
 from seaward.providers.client import ProviderClient
 from seaward.providers.coops import TideEndpoint
 from seaward.providers.errors import ProviderError
 from seaward.providers.gateway import open_provider_gateway
 from seaward.providers.nws import build_point_request
 from seaward.providers.nws_gridpoints import build_grid_request
-from seaward.providers.open_meteo_runs import WeatherModel, build_metadata_request, fetch_run_times
+from seaward.providers.open_meteo_runs import WeatherModel, build_metadata_request, fetch_metadata
 from seaward.providers.request import ProviderRequest
 from seaward.services import Clock
 from seaward.settings import Settings
@@ -70,9 +70,8 @@ async def _iterate_requests(client: ProviderClient, beach: Beach) -> AsyncIterat
 
     for model in WeatherModel:
         yield build_metadata_request(settings, model)
-    run_times = await fetch_run_times(client)
-    yield open_meteo.create_marine_endpoint(settings, run_times).build_request(point)
-    yield open_meteo.create_weather_endpoint(settings, run_times).build_request(point)
+    for endpoint in create_endpoints(client, await fetch_metadata(client)):
+        yield endpoint.build_request(point)
     yield ndbc.build_latest_request(settings)
     for station_id in beach.nearest_buoy_ids[:1]:
         yield ndbc.build_history_request(settings, station_id)

@@ -1,8 +1,10 @@
 """Chooses, per metric, between the primary model, the backup forecast and satellite estimates."""
 
+import asyncio
+
 from seaward.catalog import Beach
 from seaward.conditions.primary_model import load_primary_series
-from seaward.conditions.satellite import load_satellite_series
+from seaward.conditions.satellite import load_satellite_series, prefetch_lake_tile
 from seaward.conditions.schemas import ReadingStatus, SourceId
 from seaward.conditions.series import SourcedSeries, create_empty_series, list_model_series, select_series
 from seaward.providers.client import ProviderClient
@@ -17,7 +19,10 @@ BeachSeries = dict[Metric, SourcedSeries]
 
 
 async def load_beach_series(client: ProviderClient, beach: Beach) -> BeachSeries:
-    candidates = await load_primary_series(client.with_time_share(PRIMARY_TIME_SHARE), beach)
+    primary_client = client.with_time_share(PRIMARY_TIME_SHARE)
+    candidates, _ = await asyncio.gather(
+        load_primary_series(primary_client, beach), prefetch_lake_tile(primary_client, beach)
+    )
 
     now = client.get_current_time()
     backup_metrics: list[Metric] = [

@@ -16,7 +16,13 @@ from seaward.providers.open_meteo import (
     create_marine_endpoint,
     create_weather_endpoint,
 )
-from seaward.providers.open_meteo_runs import WeatherModel, fetch_run_times
+from seaward.providers.open_meteo_runs import (
+    MetadataByModel,
+    RunTimes,
+    WeatherModel,
+    fetch_metadata,
+    get_served_run_times,
+)
 from seaward.providers.request import ProviderResult
 from seaward.units import Metric
 
@@ -36,7 +42,7 @@ def get_forecast_point(beach: Beach) -> Point:
 async def prefetch_forecasts(client: ProviderClient, beaches: Sequence[Beach]) -> None:
     """Start batched calls for the `beaches` that are not cached. Later reads join those calls."""
     points = list(dict.fromkeys(map(get_forecast_point, beaches)))
-    endpoints = await _create_endpoints(client)
+    endpoints = create_endpoints(client, await fetch_metadata(client))
     for start in range(0, len(points), MAX_BATCH_SIZE):
         batch = points[start : start + MAX_BATCH_SIZE]
         await asyncio.gather(
@@ -46,17 +52,18 @@ async def prefetch_forecasts(client: ProviderClient, beaches: Sequence[Beach]) -
 
 async def load_primary_series(client: ProviderClient, beach: Beach) -> dict[Metric, list[SourcedSeries]]:
     point = get_forecast_point(beach)
+    metadata = await fetch_metadata(client)
     marine, weather = await asyncio.gather(
-        *(client.fetch_or_none(endpoint.build_request(point)) for endpoint in await _create_endpoints(client))
+        *(client.fetch_or_none(each.build_request(point)) for each in create_endpoints(client, metadata))
     )
     return {
-        metric: _list_series(beach, metric, marine if metric in MARINE_METRICS else weather)
+        metric: _list_series(beach, metric, marine if metric in MARINE_METRICS else weather, metadata)
         for metric in Metric
     }
 
 
-async def _create_endpoints(client: ProviderClient) -> tuple[Endpoint, Endpoint]:
-    run_times = await fetch_run_times(client)
+def create_endpoints(client: ProviderClient, metadata: MetadataByModel) -> tuple[Endpoint, Endpoint]:
+    run_times = get_served_run_times(metadata, client.get_current_time())
     return (
         create_marine_endpoint(client.settings, run_times),
         create_weather_endpoint(client.settings, run_times),
@@ -64,17 +71,19 @@ async def _create_endpoints(client: ProviderClient) -> tuple[Endpoint, Endpoint]
 
 
 def _list_series(
-    beach: Beach, metric: Metric, result: ProviderResult[OpenMeteoForecast] | None
+    beach: Beach, metric: Metric, result: ProviderResult[OpenMeteoForecast] | None, metadata: MetadataByModel
 ) -> list[SourcedSeries]:
     if metric == Metric.WATER_TEMP and beach.kind == "great_lake":
         return []
     if result is None:
         return [create_empty_series(SourceId.OPEN_METEO, ReadingStatus.FAILED)]
+    # Metadata that arrived after the forecast supplies the run times that were not stored with it.
+    run_times = get_served_run_times(metadata, result.fetched_at) | result.value.run_times
     return [
         SourcedSeries(
             source_id=SourceId.OPEN_METEO,
             hourly=hourly,
-            observed_at=_find_run_time(beach, metric, result) or result.fetched_at,
+            observed_at=_find_run_time(beach, metric, run_times, result.fetched_at) or result.fetched_at,
             fetched_at=result.fetched_at,
             missing_status=ReadingStatus.FAILED if result.refresh_failed else ReadingStatus.UNAVAILABLE,
             direction_type=direction_type,
@@ -84,14 +93,13 @@ def _list_series(
 
 
 def _find_run_time(
-    beach: Beach, metric: Metric, result: ProviderResult[OpenMeteoForecast]
+    beach: Beach, metric: Metric, run_times: RunTimes, fetched_at: datetime
 ) -> datetime | None:
-    run_times = result.value.run_times
     if metric == Metric.WATER_TEMP:
         return run_times.get(WeatherModel.SEA_TEMPERATURE) or run_times.get(WeatherModel.CURRENTS)
     if metric in WAVE_METRICS:
         run_time = run_times.get(WeatherModel.MFWAM)
-        if run_time and result.fetched_at - run_time > MFWAM_FALLBACK_AGE:
+        if run_time and fetched_at - run_time > MFWAM_FALLBACK_AGE:
             return run_times.get(WeatherModel.ECMWF_WAM, run_time)
         return run_time
     if beach.state in STATES_OUTSIDE_HRRR:

@@ -1,5 +1,6 @@
 """Satellite water temperature for a beach. Tiles load in the background and never delay a reply."""
 
+from contextlib import suppress
 from datetime import timedelta
 
 from seaward.catalog import Beach
@@ -8,11 +9,19 @@ from seaward.conditions.schemas import ReadingStatus, SourceId
 from seaward.conditions.series import SourcedSeries, create_empty_series
 from seaward.local_days import get_day_bounds
 from seaward.providers.client import ProviderClient
-from seaward.providers.erddap import GLSEA, MUR, build_tile_request
+from seaward.providers.erddap import GLSEA, MUR, SatelliteTile, build_tile_request
 from seaward.providers.errors import ProviderError, ProviderPendingError
 from seaward.providers.hourly import HourlySeries, get_hour_index
+from seaward.providers.request import ProviderResult
 
 MAX_ESTIMATE_AGE = timedelta(days=7)
+
+
+async def prefetch_lake_tile(client: ProviderClient, beach: Beach) -> None:
+    """No model has lake temperature, so the tile can load while the forecast does."""
+    if beach.kind == "great_lake":
+        with suppress(ProviderError):
+            await _fetch_tile(client, beach, SourceId.GLSEA)
 
 
 async def load_satellite_series(client: ProviderClient, beach: Beach) -> list[SourcedSeries]:
@@ -26,21 +35,27 @@ async def load_satellite_series(client: ProviderClient, beach: Beach) -> list[So
     return candidates
 
 
-async def _load_dataset(client: ProviderClient, beach: Beach, source_id: SourceId) -> SourcedSeries:
+async def _fetch_tile(
+    client: ProviderClient, beach: Beach, source_id: SourceId
+) -> ProviderResult[SatelliteTile]:
     point = get_forecast_point(beach)
     if source_id == SourceId.GLSEA:
         request = build_tile_request(client.settings.erddap_glsea_url, GLSEA, point)
     else:
         request = build_tile_request(client.settings.erddap_mur_url, MUR, point)
+    return await client.fetch(request, wait=False)
+
+
+async def _load_dataset(client: ProviderClient, beach: Beach, source_id: SourceId) -> SourcedSeries:
     try:
-        result = await client.fetch(request, wait=False)
+        result = await _fetch_tile(client, beach, source_id)
     except ProviderPendingError:
         return create_empty_series(source_id, ReadingStatus.PENDING)
     except ProviderError:
         return create_empty_series(source_id, ReadingStatus.FAILED)
 
     now = client.get_current_time()
-    temperature_f = result.value.find_temperature_f(point)
+    temperature_f = result.value.find_temperature_f(get_forecast_point(beach))
     if temperature_f is None or not timedelta(0) <= now - result.value.observed_at <= MAX_ESTIMATE_AGE:
         return create_empty_series(source_id, ReadingStatus.UNAVAILABLE)
     hours = range(*map(get_hour_index, get_day_bounds(now.astimezone(beach.zone).date(), beach.zone)))

@@ -14,7 +14,7 @@ class ProviderCacheEntry(SQLModel, table=True):
 
 
 class ProviderCallCount(SQLModel, table=True):
-    """Calls per UTC day. `scope` is "total" or the hash of one client's address."""
+    """Calls per UTC day. `scope` is "total", "heavy" or the hash of one client's address."""
 
     __tablename__ = "provider_call_count"
 

@@ -19,6 +19,7 @@ from seaward.settings import Settings
 from seaward.units import Metric, Quantity
 
 MAX_BATCH_SIZE = 50
+# Seven local days on Guam (UTC+10) can end on the eighth UTC day; the ninth covers an older cached reply.
 COMMON_QUERY = "cell_selection=sea&timeformat=unixtime&timezone=GMT&past_days=1&forecast_days=9"
 MARINE_QUERY = (
     "hourly=wave_height,wave_period,wave_direction,swell_wave_height,swell_wave_direction,"

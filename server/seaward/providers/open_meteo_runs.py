@@ -45,12 +45,14 @@ class ModelMetadata(BaseModel):
     last_run_availability_time: AwareDatetime
     update_interval_seconds: int = Field(gt=0, le=7 * 86_400)
 
-    def get_served_run_time(self, now: datetime) -> datetime:
+    def get_served_run_time(self, time: datetime) -> datetime:
         """A new run takes `PROPAGATION_DELAY` to reach every server; until then assume the previous one."""
-        if now - self.last_run_availability_time >= PROPAGATION_DELAY:
+        if time - self.last_run_availability_time >= PROPAGATION_DELAY:
             return self.last_run_availability_time
-        return min(now, self.last_run_availability_time) - timedelta(seconds=self.update_interval_seconds)
+        return min(time, self.last_run_availability_time) - timedelta(seconds=self.update_interval_seconds)
 
+
+MetadataByModel = dict[WeatherModel, ModelMetadata]
 
 _METADATA_ADAPTER = TypeAdapter(ModelMetadata)
 
@@ -66,15 +68,18 @@ def build_metadata_request(settings: Settings, model: WeatherModel) -> ProviderR
     )
 
 
-async def fetch_run_times(client: ProviderClient) -> RunTimes:
-    """Return the run times that are known. Models whose metadata is unavailable are left out."""
+async def fetch_metadata(client: ProviderClient) -> MetadataByModel:
+    """Models whose current metadata is unavailable are left out."""
     client = client.with_time_share(METADATA_TIME_SHARE)
     results = await asyncio.gather(
         *(client.fetch_or_none(build_metadata_request(client.settings, model)) for model in WeatherModel)
     )
-    now = client.get_current_time()
     return {
-        model: result.value.get_served_run_time(now)
+        model: result.value
         for model, result in zip(WeatherModel, results, strict=True)
         if result and not result.refresh_failed
     }
+
+
+def get_served_run_times(metadata: MetadataByModel, time: datetime) -> RunTimes:
+    return {model: each.get_served_run_time(time) for model, each in metadata.items()}
