@@ -67,6 +67,19 @@ async def test_the_nearest_measurement_is_used(provider_client, add_report):
     assert (await get_water_temp(provider_client)).station.id == "PIER"
 
 
+async def test_a_measurement_at_exactly_15_miles_is_used(monkeypatch, provider_client, add_report):
+    monkeypatch.setattr("seaward.conditions.observations.measure_distance_mi", lambda *_points: 15.0)
+    add_report("NEAR", hours=1)
+
+    assert (await get_water_temp(provider_client)).kind == "observed"
+
+
+async def test_a_measurement_just_under_three_hours_old_is_used(provider_client, add_report):
+    add_report("NEAR", hours=2, minutes=59)
+
+    assert (await get_water_temp(provider_client)).kind == "observed"
+
+
 @pytest.mark.parametrize(("station_id", "hours"), [("NEAR", 3), ("EDGE", 1), ("NEAR", -2)])
 async def test_an_old_distant_or_future_measurement_leaves_the_model(
     provider_client, add_report, station_id, hours

@@ -7,7 +7,7 @@ from dev.providers.scenario import ForecastOverride
 from dev.providers.transport import FaultMode, StandIn
 from seaward.units import Metric
 from tests.api import get_error
-from tests.stand_ins import GUAM_BEACH, HAWAII_BEACH, OCEAN_BEACH
+from tests.stand_ins import GUAM_BEACH, HAWAII_BEACH, OCEAN_BEACH, SAMOA_BEACH
 
 CONDITIONS_PATH = f"/beaches/{OCEAN_BEACH.id}/conditions"
 
@@ -52,6 +52,7 @@ async def test_an_hour_holds_the_values_of_that_hour(client, provider_transport,
         (OCEAN_BEACH, "2026-10-31T12:00", "2026-10-31T04:00:00Z", 169),
         (HAWAII_BEACH, "2026-07-16T09:59", "2026-07-15T10:00:00Z", 168),
         (GUAM_BEACH, "2026-07-15T14:00", "2026-07-15T14:00:00Z", 168),
+        (SAMOA_BEACH, "2026-07-16T10:59", "2026-07-15T11:00:00Z", 168),
     ],
 )
 async def test_the_forecast_covers_seven_whole_local_days(

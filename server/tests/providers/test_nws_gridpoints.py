@@ -64,6 +64,20 @@ def test_a_wave_layer_without_a_forecast_is_unknown(layer):
     assert parse_series(Metric.WAVE_HEIGHT, waveHeight=layer).values == []
 
 
+def test_a_zero_among_wave_heights_is_a_value():
+    layer = build_layer("wmoUnit:m", ("12:00:00Z/PT1H", 0), ("13:00:00Z/PT1H", 0.3048))
+
+    assert parse_series(Metric.WAVE_HEIGHT, waveHeight=layer).values == [0, 1]
+
+
+def test_a_zero_filled_wave_direction_is_unknown():
+    layer = build_layer("wmoUnit:degree_(angle)", ("12:00:00Z/P7D", 0))
+
+    forecast = parse_grid_forecast(build_grid(waveDirection=layer, primarySwellDirection=layer))
+
+    assert forecast.wave_direction.values == forecast.series[Metric.SWELL_DIR].values == []
+
+
 def test_a_period_of_zero_is_unknown():
     layer = build_layer("nwsUnit:s", ("12:00:00Z/PT1H", 0), ("13:00:00Z/PT1H", 9))
 

@@ -97,6 +97,12 @@ def test_an_hour_without_swell_has_no_swell_direction():
     assert parse(MARINE, location).series[Metric.SWELL_DIR].values == [140]
 
 
+def test_times_are_requested_as_unix_times_in_gmt():
+    params = httpx.URL(WEATHER.build_request(POINT).url).params
+
+    assert (params["timeformat"], params["timezone"]) == ("unixtime", "GMT")
+
+
 def test_the_utc_offset_is_not_added_to_unix_times():
     location = build_location(wave_height=["m", 1, 1]) | {"utc_offset_seconds": -14400}
 

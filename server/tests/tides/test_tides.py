@@ -5,7 +5,7 @@ import pytest
 from dev.providers.transport import FaultMode, StandIn
 from seaward.tides.service import find_tide_station
 from tests.api import get_error
-from tests.stand_ins import HAWAII_BEACH, LAKE_BEACH, OCEAN_BEACH, count_calls
+from tests.stand_ins import GUAM_BEACH, LAKE_BEACH, OCEAN_BEACH, SAMOA_BEACH, count_calls
 
 FOURTH_DAY = date(2026, 7, 18)
 
@@ -31,13 +31,16 @@ async def test_the_station_states_its_datum_and_fetch_time(client):
     assert (station["datum"], station["fetchedAt"]) == ("MLLW", "2026-07-15T16:00:00Z")
 
 
-@pytest.mark.parametrize("beach", [OCEAN_BEACH, HAWAII_BEACH])
-async def test_events_are_grouped_by_local_day(client, clock, beach):
+@pytest.mark.parametrize(
+    ("beach", "expected_date"),
+    [(OCEAN_BEACH, "2026-10-29"), (SAMOA_BEACH, "2026-10-29"), (GUAM_BEACH, "2026-10-30")],
+)
+async def test_events_are_grouped_by_local_day(client, clock, beach, expected_date):
     clock.now = datetime(2026, 10, 30, 3, tzinfo=UTC)
 
     days = (await get_tides(client, beach))["days"]
 
-    assert days[0]["date"] == "2026-10-29"
+    assert days[0]["date"] == expected_date
     assert all({get_local_date(event, beach) for event in day["events"]} == {day["date"]} for day in days)
 
 
@@ -56,8 +59,11 @@ async def test_a_lake_beach_has_no_tides(client, provider_transport):
     assert (tides["station"], tides["days"], count_calls(provider_transport, StandIn.COOPS)) == (None, [], 0)
 
 
-def test_a_station_over_25_miles_away_is_not_used():
-    assert find_tide_station(OCEAN_BEACH.model_copy(update={"lat": OCEAN_BEACH.lat + 1})) is None
+@pytest.mark.parametrize(("distance_mi", "is_used"), [(25, True), (25.01, False)])
+def test_a_station_is_used_within_25_miles(monkeypatch, distance_mi, is_used):
+    monkeypatch.setattr("seaward.tides.service.measure_distance_mi", lambda *_points: distance_mi)
+
+    assert (find_tide_station(OCEAN_BEACH) is not None) == is_used
 
 
 async def test_a_failed_day_keeps_the_other_days(client, provider_transport):
