@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import AnyUrl, EmailStr, NameEmail, Secret, SecretStr
+from pydantic import AnyUrl, Secret, SecretStr
 from pydantic_settings import SettingsConfigDict
 
 from seaward.settings import Settings, SmtpUrl
@@ -13,5 +13,5 @@ class DevSettings(Settings):
 
     session_secret: SecretStr = SecretStr("development-only-session-secret-value")
     smtp_url: Secret[SmtpUrl] = Secret(AnyUrl("smtp://mail.invalid"))
-    mail_from: NameEmail = NameEmail("Seaward", "sign-in@example.com")
-    contact_email: EmailStr = "developer@example.com"
+    mail_from: str = "Seaward <sign-in@example.com>"
+    contact_email: str = "developer@example.com"

@@ -8,7 +8,7 @@ from typing import Protocol
 from urllib.parse import unquote
 
 import aiosmtplib
-from pydantic import AnyUrl, NameEmail
+from pydantic import AnyUrl
 
 from seaward.errors import ApiError
 
@@ -31,17 +31,17 @@ class MailSender(Protocol):
 class SmtpMailSender:
     """The scheme of `url` selects implicit TLS (smtps), required STARTTLS (smtp+starttls) or none (smtp)."""
 
-    def __init__(self, url: AnyUrl, sender: NameEmail) -> None:
+    def __init__(self, url: AnyUrl, sender: str) -> None:
         self._url = url
         self._sender = sender
 
     async def send(self, recipient: str, subject: str, body: str) -> None:
         message = EmailMessage()
-        message["From"] = str(self._sender)
+        message["From"] = self._sender
         message["To"] = recipient
         message["Subject"] = subject
         message["Date"] = formatdate(usegmt=True)
-        message["Message-ID"] = make_msgid(domain=self._sender.email.rpartition("@")[2])
+        message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
         message.set_content(body)
         try:
             async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):

@@ -2,9 +2,12 @@
 
 from typing import Annotated
 
-from pydantic import AfterValidator, EmailStr, Field, HttpUrl, NameEmail, Secret, SecretStr, UrlConstraints
+from pydantic import AfterValidator, Field, HttpUrl, Secret, SecretStr, UrlConstraints
 from pydantic.networks import AnyUrl
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+# Pydantic's EmailStr refuses the domains of internal and staging hosts, such as localhost and .test.
+ADDRESS_PATTERN = r"[A-Za-z0-9._%+'-]+@[A-Za-z0-9.-]+"
 
 
 def normalize_base_url(url: str) -> str:
@@ -30,8 +33,8 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     session_secret: SecretStr = Field(min_length=32)
     smtp_url: Secret[SmtpUrl]
-    mail_from: NameEmail
-    contact_email: EmailStr
+    mail_from: str = Field(pattern=f"^({ADDRESS_PATTERN}|.*<{ADDRESS_PATTERN}>)$")
+    contact_email: str = Field(pattern=f"^{ADDRESS_PATTERN}$")
     push_gateway_url: BaseUrl | None = None
     push_gateway_token: SecretStr | None = None
     ios_bundle_id: str = "app.seaward.mobile"

@@ -7,13 +7,13 @@ from dataclasses import replace
 import pytest
 import trustme
 from aiosmtpd.smtp import SMTP, AuthResult
-from pydantic import AnyUrl, NameEmail
+from pydantic import AnyUrl
 
 from seaward import mail
 from seaward.mail import MailUnavailableError, SmtpMailSender
 from tests.api import get_error
 
-SENDER = NameEmail("Seaward", "sign-in@example.com")
+SENDER = "Seaward <sign-in@example.com>"
 
 
 class SmtpRecorder:
