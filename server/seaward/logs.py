@@ -13,7 +13,7 @@ ExceptionInfo = tuple[type[BaseException], BaseException, TracebackType | None] 
 def describe_exception(error: BaseException) -> str:
     """Return the types and stack frames of `error` and its causes, without their messages.
 
-    Messages can quote data: a row in PostgreSQL's, an input in Pydantic's, a URL with an API key in httpx's.
+    Messages can quote data: a row in PostgreSQL's, an input in Pydantic's, an address in an SMTP reply.
     The exception is the first line of a connection-level PostgreSQL error, which an operator needs.
     """
     heading = f"{type(error).__module__}.{type(error).__qualname__}"
@@ -43,7 +43,7 @@ LOGGING_CONFIG: dict[str, Any] = {
         }
     },
     "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
-    # Libraries stay at WARNING: at INFO, httpx logs each request URL with its API key.
+    # Libraries stay at WARNING: at INFO, httpx logs the URL of every provider call.
     "root": {"level": "WARNING", "handlers": ["stderr"]},
     "loggers": {"seaward": {"level": "INFO"}},
 }
