@@ -5,7 +5,7 @@ import { type DevServer, startDevServer } from './devServer';
 export { expect } from '@playwright/test';
 
 /** Every test starts at 9:41 AM EDT on Saturday, 17 July 2027, on the server and in the browser. */
-export const START_TIME = '2027-07-17T13:41:00Z';
+const START_TIME = '2027-07-17T13:41:00Z';
 
 async function connectToServer(context: BrowserContext, server: DevServer) {
   await context.clock.install({ time: START_TIME });

@@ -1,3 +1,4 @@
+import type { Preferences } from '@/preferences/model';
 import {
   countDaysAhead,
   formatClockLabel,
@@ -7,14 +8,9 @@ import {
   getZoneSuffix,
   type TimeRange,
 } from '@/time/localTime';
-import {
-  formatMeasurement,
-  measureHeight,
-  measureSpeed,
-  type Units,
-  UNKNOWN_TEXT,
-} from '@/units/measurements';
+import { UNKNOWN_TEXT } from '@/units/measurements';
 
+import { formatSpeed, formatWaveAgainstLimit } from './limitText';
 import type { RatedHour } from './timeline';
 import { findWindowPeaks, type FitWindow } from './windows';
 
@@ -62,11 +58,14 @@ export function formatNoWindow(knownHourCount: number): string {
 }
 
 /** The highest waves and wind of `window`, formatted: { wave: "1.6 ft", wind: "6 mph" }. */
-export function formatWindowPeaks(window: FitWindow, units: Units): { wave: string; wind: string } {
+export function formatWindowPeaks(
+  window: FitWindow,
+  { limits, units }: Pick<Preferences, 'limits' | 'units'>,
+): { wave: string; wind: string } {
   const { waveHeightFt, windMph } = findWindowPeaks(window);
   return {
-    wave: formatMeasurement(measureHeight(waveHeightFt, units)),
-    wind: formatMeasurement(measureSpeed(windMph, units)),
+    wave: formatWaveAgainstLimit(waveHeightFt, limits.maxWaveFt, units),
+    wind: formatSpeed(windMph, units),
   };
 }
 

@@ -1,6 +1,6 @@
-import { formatDatedWindow, formatFitCount, formatWindow } from '@/planner/windowText';
+import { formatDatedWindow, formatFitCount, formatWindow, formatWindowPeaks } from '@/planner/windowText';
 
-import { NEW_YORK, parseHours, parseRange } from './hours';
+import { DEFAULT_LIMITS, METRIC, NEW_YORK, parseHours, parseRange } from './hours';
 
 const NOW = Date.parse('2027-07-17T07:41-04:00');
 
@@ -49,4 +49,13 @@ test('a dated window names its zone even on a phone in that zone', () => {
 
 test('the count of fit hours names the unknown ones', () => {
   expect(formatFitCount(parseHours('DNx?'))).toBe('2 of 4 hours fit, 1 not known');
+});
+
+test('in meters, waves at the limit do not read as over it', () => {
+  const hours = parseHours('DD').map((hour) => ({ ...hour, waveHeightFt: 2.5 }));
+  const limits = { ...DEFAULT_LIMITS, maxWaveFt: 2.5 };
+
+  const { wave } = formatWindowPeaks({ start: 0, end: 0, hours }, { limits, units: METRIC });
+
+  expect(wave).toBe('0.76 m');
 });

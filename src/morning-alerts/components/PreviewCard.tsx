@@ -9,7 +9,7 @@ import { ForecastFooter } from '@/planner/components/ForecastFooter';
 import { WindowWarnings } from '@/planner/components/WindowWarnings';
 import type { RatedHour } from '@/planner/timeline';
 import { formatFitCount, formatHourRange, formatWindowPeaks } from '@/planner/windowText';
-import { useUnits, useUserData } from '@/preferences/store';
+import { useUserData } from '@/preferences/store';
 import { InlineFailure } from '@/readings/LoadFailure';
 import { useSummary } from '@/summaries/hooks/useSummaries';
 import { useNow } from '@/time/clock';
@@ -33,7 +33,7 @@ const VERDICT_TEXTS = {
 };
 
 function Verdict({ preview, timeZone }: { preview: AlertPreview; timeZone: string }): ReactNode {
-  const units = useUnits();
+  const { limits, units } = useUserData();
   if (preview.verdict !== 'window') {
     const { title, message } = VERDICT_TEXTS[preview.verdict];
     return (
@@ -45,7 +45,7 @@ function Verdict({ preview, timeZone }: { preview: AlertPreview; timeZone: strin
       </View>
     );
   }
-  const { wave, wind } = formatWindowPeaks(preview.window, units);
+  const { wave, wind } = formatWindowPeaks(preview.window, { limits, units });
   return (
     <View>
       <Text variant="subtitle" color="accent">

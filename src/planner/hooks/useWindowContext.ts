@@ -7,7 +7,7 @@ import { findStaleTime, listPlanningSeries } from '@/planner/sources';
 import { listWindowWarnings } from '@/planner/warnings';
 import type { FitWindow } from '@/planner/windows';
 import { formatDatedWindow, formatWindowPeaks } from '@/planner/windowText';
-import { useUnits } from '@/preferences/store';
+import { useUserData } from '@/preferences/store';
 import { useShareBeach } from '@/sharing/useShareBeach';
 import { useCachedSummary } from '@/summaries/hooks/useSummaries';
 import { useNow } from '@/time/clock';
@@ -26,7 +26,7 @@ export function useWindowContext(
   linkedScreen: 'plan' | 'week',
 ): WindowContext {
   const now = useNow();
-  const units = useUnits();
+  const { limits, units } = useUserData();
   const shareBeach = useShareBeach(beach);
   const noticesQuery = useNotices(beach.id);
   const notices = selectLatestNotices(noticesQuery.data, useCachedSummary(beach.id)?.notices);
@@ -34,7 +34,7 @@ export function useWindowContext(
   const isCheckingNotices = alert === 'loading' || ripCurrent === 'loading';
 
   function shareWindow(window: FitWindow): void {
-    const { wave, wind } = formatWindowPeaks(window, units);
+    const { wave, wind } = formatWindowPeaks(window, { limits, units });
     const staleTime = findStaleTime(listPlanningSeries(forecast), now);
     const lines = [
       `${formatDatedWindow(window, beach.timeZone)} fits my limits.`,

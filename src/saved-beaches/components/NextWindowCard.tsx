@@ -9,7 +9,7 @@ import { findStaleTime, listPlanningSeries } from '@/planner/sources';
 import { listWindowWarnings } from '@/planner/warnings';
 import { formatNoWindow, formatWindow, formatWindowPeaks } from '@/planner/windowText';
 import { replaceBreakingSpaces } from '@/planner/words';
-import { useUnits, useUserData } from '@/preferences/store';
+import { useUserData } from '@/preferences/store';
 import { type BeachWindow, findEarliestDaylightWindow } from '@/saved-beaches/earliestWindow';
 import { type SummaryState, useIsCheckingNotices } from '@/summaries/hooks/useSummaries';
 import { useNow } from '@/time/clock';
@@ -57,7 +57,7 @@ function WindowCard({
   isCheckingNotices,
 }: BeachWindow & { isCheckingNotices: boolean }): ReactNode {
   const now = useNow();
-  const { wave, wind } = formatWindowPeaks(window, useUnits());
+  const { wave, wind } = formatWindowPeaks(window, useUserData());
   const peaks = [`waves ${wave}`, `wind ${wind}`].map(replaceBreakingSpaces).join(', ');
   const warnings = listWindowWarnings(window, summary.notices, now, isCheckingNotices);
   const staleTime = findStaleTime(listPlanningSeries(summary), now);
