@@ -1,5 +1,6 @@
 import numpy as np
 from PIL import ImageFont
+from shapely import Point, box
 
 from tiles.coverage import COAST_MAX_ZOOM, plan_coast_tiles
 from tiles.grid import Bounds, Tile, project_to_pixels
@@ -21,11 +22,19 @@ def list_label_texts(towns, zoom):
 
 def test_label_moves_clear_of_a_beach_marker():
     beach = (CITY.longitude, CITY.latitude)
-    [(beach_x, _)] = project_to_pixels(np.array([beach]), 10)
+    [beach_pixel] = project_to_pixels(np.array([beach]), 10)
 
     [label] = get_labels([CITY], 10, beach)
 
-    assert label.pixel_bounds.max_x < beach_x - MARKER_RADIUS
+    assert box(*label.pixel_bounds).distance(Point(beach_pixel)) > MARKER_RADIUS
+
+
+def test_label_moves_to_the_side_that_faces_away_from_the_beach():
+    [(city_x, _)] = project_to_pixels(np.array([(CITY.longitude, CITY.latitude)]), 10)
+
+    [label] = get_labels([CITY], 10, beach=(CITY.longitude - 0.005, CITY.latitude))
+
+    assert label.pixel_bounds.min_x > city_x
 
 
 def test_larger_town_wins_a_collision():
