@@ -9,8 +9,15 @@ from shapely.geometry import Polygon, shape
 from timezonefinder import TimezoneFinder
 
 from catalog import curated, towns
+from catalog.geo import get_distance_m
 from catalog.lakes import LakeIndex
-from catalog.listings import Listing, create_listing, disambiguate_listings, select_new_terms
+from catalog.listings import (
+    SAME_AREA_DISTANCE_M,
+    Listing,
+    create_listing,
+    disambiguate_listings,
+    select_new_terms,
+)
 from catalog.merge import merge_sites
 from catalog.output import Beach
 from catalog.shoreline import Shoreline
@@ -45,12 +52,36 @@ def create_sites(
     return sites
 
 
+def list_well_known_towns(sites: Iterable[Site]) -> list[towns.Town]:
+    """Return each well-known beach's town at the beach, which can be far from the town's center."""
+    return [
+        towns.Town(site.well_known.town, site.record.state, site.position, towns.WELL_KNOWN_BEACH_POPULATION)
+        for site in sites
+        if site.well_known
+    ]
+
+
+def find_parent_beach(site: Site, well_known_sites: Iterable[Site]) -> curated.WellKnownBeach | None:
+    """Return the nearby beach whose name starts the site's: Jones Beach for "Jones Beach State Park"."""
+    for other in well_known_sites:
+        starts_name = f"{site.name.base} ".startswith(f"{other.name.base} ")
+        if (
+            starts_name
+            and other.record.state == site.record.state
+            and get_distance_m(site.position, other.position) <= SAME_AREA_DISTANCE_M
+        ):
+            return other.well_known
+    return None
+
+
 def build_listings(
     sites: Sequence[Site], town_index: towns.TownIndex, postal_index: towns.TownIndex, shoreline: Shoreline
 ) -> list[Listing]:
+    well_known_sites = [site for site in sites if site.well_known]
+
     def find_town_name(site: Site) -> str:
-        if site.well_known:
-            return site.well_known.town
+        if well_known := site.well_known or find_parent_beach(site, well_known_sites):
+            return well_known.town
         candidates = town_index.find_nearest(site.record.state, site.position, towns.CANDIDATE_COUNT)
         [postal_city] = postal_index.find_nearest(site.record.state, site.position, 1)
         return towns.choose_town(
@@ -65,13 +96,6 @@ def build_listings(
 def build_catalog(directory: Path, published_records: Sequence[SourceRecord]) -> list[Beach]:
     water_features = read_features(directory / "nws_coastal_water.geojson.gz")
     shoreline = Shoreline([cast(Polygon, shape(feature["geometry"])) for feature in water_features])
-    postal_cities = list(towns.read_postal_cities())
-    postal_index = towns.TownIndex(postal_cities)
-    town_index = towns.TownIndex(
-        towns.combine_towns(
-            list(towns.read_populated_places()), list(towns.read_census_places(directory)), postal_cities
-        )
-    )
 
     corrections = curated.read_name_corrections()
     source_records = (
@@ -79,6 +103,12 @@ def build_catalog(directory: Path, published_records: Sequence[SourceRecord]) ->
         for record in read_source_records(directory)
     )
     sites = create_sites(source_records, published_records, curated.read_well_known_beaches(), shoreline)
+    postal_cities = list(towns.read_postal_cities())
+    postal_index = towns.TownIndex(postal_cities)
+    gazetteer_towns = towns.combine_towns(
+        list(towns.read_populated_places()), list(towns.read_census_places(directory)), postal_cities
+    )
+    town_index = towns.TownIndex(gazetteer_towns + list_well_known_towns(sites))
     listings = build_listings(sites, town_index, postal_index, shoreline)
 
     shores = [listing.site.shore for listing in listings]

@@ -22,10 +22,10 @@ FEATURE_WORDS = compile_words(r"""
 # A site with one of these words is never a public beach, or has a description in place of a name.
 EXCLUDED_WORDS = compile_words(r"""
     unnamed bidn dnr drain(age)? outfall outflow sewer sewage yds yards right.of.way row condos?
-    condominiums? apartments? homeowners? associat\w+ assoc club society motel hotel inn resort
-    county_line county_border terminal businesses video parcel placement viewing marker adjacent stretch
-    public_shoreline entrance (road|street|avenue)_end end_of (north|south|east|west|[nsew]\.?)_of to
-    stairs? stairways? accessway trail ramp launch county_road highway mdot beach_\d{3}[a-z]?
+    condominiums? apartments? homeowners? associat\w+ assoc club yacht residents? society motel hotel inn
+    resort county_line county_border terminal businesses video parcel placement viewing marker adjacent
+    stretch public_shoreline entrance (road|street|avenue)_end end_of (north|south|east|west|[nsew]\.?)_of
+    to stairs? stairways? accessway trail ramp launch county_road highway mdot military beach_\d{3}[a-z]?
 """)
 # A site with one of these words is a beach only if its name says so.
 FACILITY_WORDS = compile_words(r"""
@@ -40,7 +40,7 @@ SHELTERED_WORDS = compile_words(r"""
 """)
 GENERIC_WORDS = compile_words(r"""
     beach(es)? park state county city town township village public municipal regional recreation area site
-    wayside access the of at de del el la playa balneario bathing swimming
+    roadside wayside access the of at de del el la playa balneario bathing swimming
 """)
 POSITION_WORDS = compile_words(r"north south east west central center middle main end ocean bay side \d+ i+")
 
@@ -102,7 +102,9 @@ def names_beach_or_park(name: str) -> bool:
 
 
 def is_beach_name(name: str) -> bool:
-    if EXCLUDED_WORDS.search(name) or SITE_CODE.search(name) or GENERIC_WORDS.fullmatch(name):
+    # "Town Beach" is on signs, whereas "County Park" only describes a site.
+    is_description = not GENERIC_WORDS.sub("", name).strip() and not re.search(r"\w Beach$", name)
+    if EXCLUDED_WORDS.search(name) or SITE_CODE.search(name) or is_description:
         return False
     return names_beach_or_park(name) or not FACILITY_WORDS.search(name)
 

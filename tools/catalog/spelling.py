@@ -19,6 +19,7 @@ REPLACEMENTS = {
     r"[\u2013\u2014]": "-",
     r"[|;]": ",",
     r"(?<=\w)'S\b": "'s",
+    r"(?<=\w)'I\b": "'i",
     r"\bCo\b\.?(?= (Park|Pk|Beach))": "County",
     r"\bPk\b\.?": "Park",
     r"\bPt\b\.?": "Point",
@@ -28,6 +29,7 @@ REPLACEMENTS = {
     r"\bTwp\b\.?": "Township",
     r"\bRec\b\.?": "Recreation",
     r"\bSt\. Recreation": "State Recreation",
+    r"\bPass St\. Park": "Pass State Park",
     r"\bBeach County Park": "Beach Park",
     r"\bIsland County\b": "Island",
     r"\bNa?tl\b\.?": "National",
@@ -73,9 +75,9 @@ def capitalize_word(match: re.Match[str], *, is_mixed_case: bool) -> str:
         return word.upper()
     if word.lower() in LOWERCASE_WORDS and re.search(r"\w[ -]$", match.string[: match.start()]):
         return word.lower()
-    if word.removesuffix("'s").isupper() or word.islower():
-        return re.sub(r"^(Mc|O')(\w)", lambda prefix: prefix[1] + prefix[2].upper(), word.capitalize())
-    return word
+    if re.sub(r"'[si]$", "", word).isupper() or word.islower():
+        word = word.capitalize()
+    return re.sub(r"^(Mc|O')(\w)", lambda prefix: prefix[1] + prefix[2].upper(), word)
 
 
 def normalize_spelling(text: str) -> str:

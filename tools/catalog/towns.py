@@ -23,9 +23,17 @@ LEGAL_SUFFIX = re.compile(
     r"( (city and borough|charter township|zona urbana|comunidad|municipality|city|town|township|village"
     r"|borough|CDP|Town city|Village|Municipality))$"
 )
+NOT_A_TOWN = re.compile(r"not defined|\(| UT$|Reservation|plantation|(University|Country Club|Resort) CDP")
+TOWN_NAME_CORRECTIONS = {
+    "Islamorada, Village of Islands": "Islamorada",
+    "Jbphh": "Pearl Harbor",
+    "Sault Sainte Marie": "Sault Ste. Marie",
+}
 SAME_TOWN_DISTANCE_M = 15_000
-CANDIDATE_COUNT = 20
+CANDIDATE_COUNT = 30
 UNKNOWN_POPULATION = 150
+# A well-known beach marks its town on the shore, and competes for its neighbors like a town of this size.
+WELL_KNOWN_BEACH_POPULATION = 1_000
 # A town of 10,000 competes from 1.8 times as far as a town of 1,000.
 POPULATION_EXPONENT = 0.25
 # Added to every distance, so that a hamlet beside the beach does not always win over the city around it.
@@ -49,7 +57,8 @@ class Town:
 
 
 def create_town(label: str, state: str, position: Position, population: int = 0) -> Town:
-    name = normalize_spelling(re.sub(r"^Saint ", "St. ", LEGAL_SUFFIX.sub("", label)))
+    name = normalize_spelling(re.sub(r"\bSaint ", "St. ", LEGAL_SUFFIX.sub("", label)))
+    name = TOWN_NAME_CORRECTIONS.get(name, name)
     if state in NEW_ENGLAND_STATES:
         name = name.removesuffix(" Center")
     # The sources disagree on Hawaiian diacritics. The postal spelling has none.
@@ -67,7 +76,7 @@ def read_postal_cities() -> Iterator[Town]:
 def read_census_places(directory: Path) -> Iterator[Town]:
     for row in read_csv(directory / "census_places.csv"):
         is_town = row["level"] == "place" or row["state"] in NEW_ENGLAND_STATES
-        if is_town and not re.search(r"not defined|\(| UT$|Reservation|plantation", row["name"]):
+        if is_town and not NOT_A_TOWN.search(row["name"]):
             yield create_town(row["name"], row["state"], parse_position(row))
 
 
