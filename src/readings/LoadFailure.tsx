@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSnapshot } from 'valtio';
 
-import { useIsOffline } from '@/api/connection';
+import { connectionState, useIsOffline } from '@/api/connection';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { icons } from '@/ui/icons';
@@ -15,8 +16,10 @@ type FailureProps = {
   query: { isFetching: boolean; refetch: () => unknown };
 };
 
-/** The line in a card whose data failed to load. */
+/** The line in a card whose data failed to load. Without a network it omits Retry: reconnecting refetches. */
 export function InlineFailure({ subject, query }: FailureProps): ReactNode {
+  const { isDeviceConnected } = useSnapshot(connectionState);
+  if (!isDeviceConnected) return <Text color="textSecondary">Can’t load {subject} offline.</Text>;
   return (
     <Row isSpread>
       <Text color="notice" style={styles.message}>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
+import { setDeviceConnected } from '@/api/connection';
 import type { Schemas } from '@/api/types';
 import { saveBeach } from '@/preferences/actions';
 import { getSavedBeachIds, userDataState } from '@/preferences/store';
@@ -103,6 +104,27 @@ describe('readings', () => {
     mockServer.onGet(CONDITIONS_PATH).reply(200, createConditions());
 
     await pressButton('Retry the water temperature');
+
+    expect(await within(getCard('Water')).findByText(/72/)).toBeOnTheScreen();
+  });
+
+  test('failed cards offer no Retry without a network', async () => {
+    await openBeachWithReadings({ water_temp: { ...NO_VALUE, status: 'failed' } });
+
+    await act(async () => setDeviceConnected(false));
+
+    expect(getCard('Water')).toHaveTextContent(/Can’t load the water temperature offline/);
+    expect(screen.queryByRole('button', { name: /^Retry/ })).not.toBeOnTheScreen();
+  });
+
+  test('a failed value loads when the network returns', async () => {
+    await openBeachWithReadings({ water_temp: { ...NO_VALUE, status: 'failed' } });
+    mockServer.onGet(CONDITIONS_PATH).networkError();
+    await act(async () => setDeviceConnected(false));
+    await advanceTime(2 * MINUTE_MS);
+    mockServer.onGet(CONDITIONS_PATH).reply(200, createConditions());
+
+    await act(async () => setDeviceConnected(true));
 
     expect(await within(getCard('Water')).findByText(/72/)).toBeOnTheScreen();
   });
