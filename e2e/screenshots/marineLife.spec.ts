@@ -21,7 +21,7 @@ test('marine life without reports', async ({ page, server }) => {
 test('marine life failed', async ({ page, server }) => {
   await server.api.put('/dev/providers/faults/inaturalist', { data: { mode: '500' } });
   await page.goto(SCREEN_URL);
-  await expect(page.getByText('Couldn’t load marine life')).toBeVisible();
+  await expect(page.getByText('Couldn’t load the species list')).toBeVisible();
   await captureScreen(page, 'marine-life-failed');
 });
 

@@ -44,7 +44,7 @@ test('report form and listed reports', async ({ page, server, setTime }) => {
   await captureScreen(page, 'report-empty');
 
   await page.getByLabel('Visibility (ft)').fill('120');
-  await page.getByLabel('Note (optional)').fill(note.repeat(4));
+  await page.getByLabel('Note (optional)').fill(`${note} `.repeat(4));
   await page.getByRole('button', { name: 'Post report' }).click();
   await captureScreen(page, 'report-invalid');
 

@@ -93,7 +93,7 @@ test('a failure of past years keeps this month and offers Retry', async () => {
 
 test('Retry loads the list after a failed request', async () => {
   await renderApp(SCREEN_URL);
-  await screen.findByText('Couldn’t load marine life');
+  await screen.findByText('Couldn’t load the species list');
   serveMarineLife();
 
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));

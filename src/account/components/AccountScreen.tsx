@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { allowEmailLineBreaks } from '@/account/allowEmailLineBreaks';
 import { accountIcons } from '@/account/icons';
 import { useIsSessionLoaded, useMember } from '@/account/store';
 import { ScreenHeader } from '@/navigation/HeaderTitle';
@@ -34,7 +35,7 @@ export function AccountScreen({ syncStatusRow }: { syncStatusRow: ReactNode }): 
           </Text>
         )}
         <Text color="textSecondary" style={styles.centered}>
-          {member.email}
+          {allowEmailLineBreaks(member.email)}
         </Text>
       </View>
       <ListSection>

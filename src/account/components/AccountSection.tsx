@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { allowEmailLineBreaks } from '@/account/allowEmailLineBreaks';
 import { useIsSessionLoaded, useMember } from '@/account/store';
 import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
@@ -33,9 +34,7 @@ export function AccountSection({ syncStatusRow }: { syncStatusRow: ReactNode }):
         <Avatar firstName={member.firstName} size={52} />
         <View style={styles.names}>
           <Text variant="heading">{member.firstName ?? 'Your account'}</Text>
-          <Text color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
-            {member.email}
-          </Text>
+          <Text color="textSecondary">{allowEmailLineBreaks(member.email)}</Text>
         </View>
         <Icon symbol={icons.chevronRight} size={18} />
       </Touchable>

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
+import { allowEmailLineBreaks } from '@/account/allowEmailLineBreaks';
 import { CODE_DIGIT_COUNT, codeSchema } from '@/account/fields';
 import { useSecondsUntil } from '@/account/hooks/useSecondsUntil';
 import { startSession } from '@/account/session';
@@ -51,10 +52,10 @@ export function CodeSheet({ codeRequest }: { codeRequest: CodeRequest }): ReactN
   }
 
   return (
-    <Sheet title="Check your email" subtitle={`Code sent to ${codeRequest.email}`}>
+    <Sheet title="Check your email" subtitle={`Code sent to ${allowEmailLineBreaks(codeRequest.email)}`}>
       <TextField
         label="Code"
-        placeholder={'•'.repeat(CODE_DIGIT_COUNT)}
+        placeholder={'–'.repeat(CODE_DIGIT_COUNT)}
         hint={`${CODE_DIGIT_COUNT} digits. It works once, within 10 minutes.`}
         error={verification.isError ? describeSignInError(verification.error) : undefined}
         value={codeText}

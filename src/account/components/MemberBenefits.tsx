@@ -10,7 +10,7 @@ import { radius, spacing, useColors } from '@/ui/theme';
 const BENEFITS = [
   { icon: accountIcons.sync, text: 'Your beaches on every device' },
   { icon: icons.bell, text: 'A morning alert when a window fits' },
-  { icon: accountIcons.visibility, text: 'Tell others how clear the water is' },
+  { icon: accountIcons.visibility, text: 'Your own visibility reports' },
 ];
 
 /** What signing in adds. */

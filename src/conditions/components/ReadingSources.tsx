@@ -67,7 +67,7 @@ export function ReadingSources({ metrics, subject, query }: ReadingSourcesProps)
       {knownReadings.length === 0 && !hasFailed && (
         <Text variant="caption" color="textSecondary">
           {hasStatus('pending')
-            ? 'Still checking. This fills in by itself.'
+            ? 'Still checking. This updates automatically.'
             : 'No source has a value for this beach right now.'}
         </Text>
       )}

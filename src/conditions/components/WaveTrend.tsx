@@ -11,7 +11,7 @@ import { useColors } from '@/ui/theme';
 import { formatMeasurement, measureHeight } from '@/units/measurements';
 
 const HOUR_COUNT = 24;
-const WIDTH = 112;
+const WIDTH = 136;
 const HEIGHT = 32;
 const PADDING = 4;
 /** The smallest range that fills the chart's height, so that a steady sea draws a flat line. */
@@ -48,7 +48,7 @@ export function WaveTrend({ beachId }: { beachId: string }): ReactNode {
         <Circle cx={points[0]?.[0]} cy={points[0]?.[1]} r={PADDING} fill={colors.text} />
       </Svg>
       <Text variant="caption" color="textSecondary" allowFontScaling={false}>
-        24 h peak {peak}
+        Next 24 h: up to {peak}
       </Text>
     </View>
   );

@@ -28,7 +28,7 @@ function describePeriodAndDirection(readings: Reading[]): string {
     period === null ? 'Period not known' : `${Math.round(period)} s period`,
     direction === null
       ? 'direction not known'
-      : `${directionSubject} from\u00A0${formatCompassPoint(direction)}`,
+      : `${directionSubject}\u00A0from\u00A0${formatCompassPoint(direction)}`,
   ].join(' · ');
 }
 

@@ -22,7 +22,7 @@ export function MarineLifeScreen({ beach }: { beach: Beach }): ReactNode {
       ) : (
         <Screen>
           {query.isFetched ? (
-            <ScreenFailure subject="marine life" query={query} />
+            <ScreenFailure subject="the species list" query={query} />
           ) : (
             <>
               <View style={styles.headerSkeleton}>

@@ -13,6 +13,7 @@ import {
 import { InlineFailure } from '@/readings/LoadFailure';
 import { OfflineBanner } from '@/readings/OfflineBanner';
 import { useNow } from '@/time/clock';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { openWebPage } from '@/ui/openWebPage';
@@ -55,7 +56,9 @@ export function SightingList({ marineLife, timeZone, query }: SightingListProps)
     <EmptyState
       title={`No reports ${period}`}
       message="That doesn’t mean the water is empty. If you spot something, share it on iNaturalist."
-    />
+    >
+      <Button role="link" label="Open iNaturalist" variant="secondary" onPress={openINaturalist} />
+    </EmptyState>
   );
   const footer = (
     <View style={styles.footer}>
@@ -64,18 +67,20 @@ export function SightingList({ marineLife, timeZone, query }: SightingListProps)
           <InlineFailure subject="past years" query={query} />
         </Card>
       )}
-      <View style={styles.credit}>
-        <Text variant="caption" color="textSecondary">
-          Sightings are shared and confirmed by the iNaturalist community. Photos show the species and may be
-          from elsewhere.
-        </Text>
-        <TextButton
-          role="link"
-          label="Open iNaturalist"
-          variant="captionStrong"
-          onPress={() => openWebPage('https://www.inaturalist.org/')}
-        />
-      </View>
+      {items.length > 0 && (
+        <View style={styles.credit}>
+          <Text variant="caption" color="textSecondary">
+            Sightings are shared and confirmed by the iNaturalist community. Photos show the species and may
+            be from elsewhere.
+          </Text>
+          <TextButton
+            role="link"
+            label="Open iNaturalist"
+            variant="captionStrong"
+            onPress={openINaturalist}
+          />
+        </View>
+      )}
     </View>
   );
 
@@ -92,6 +97,10 @@ export function SightingList({ marineLife, timeZone, query }: SightingListProps)
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: insets.bottom + spacing.xl }}
     />
   );
+}
+
+function openINaturalist(): void {
+  openWebPage('https://www.inaturalist.org/');
 }
 
 function renderItem({ item }: { item: ListItem }): ReactElement {

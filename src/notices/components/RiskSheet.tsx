@@ -19,6 +19,7 @@ import { formatDayAndTime } from '@/time/localTime';
 import { Card } from '@/ui/Card';
 import { ListSection } from '@/ui/ListSection';
 import { openWebPage } from '@/ui/openWebPage';
+import { preventLineBreaks } from '@/ui/preventLineBreaks';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { TextButton } from '@/ui/TextButton';
@@ -77,6 +78,7 @@ export function RiskSheet({ beach }: { beach: Beach }): ReactNode {
 
 function RiskPeriodRow({ risk, timeZone }: { risk: RiskNotice; timeZone: string }): ReactNode {
   const now = useNow();
+  const issueTime = formatDayAndTime(Date.parse(risk.issued), now, timeZone);
   return (
     <View style={styles.period}>
       <Row isSpread>
@@ -87,14 +89,14 @@ function RiskPeriodRow({ risk, timeZone }: { risk: RiskNotice; timeZone: string 
       </Row>
       {risk.subAreas.map(({ name, wording, level }) => (
         <Row key={name} isSpread>
-          <Text>{name}</Text>
+          <Text style={styles.subAreaName}>{name}</Text>
           <Text variant="label" color={RISK_COLORS[level]}>
             “{wording}”
           </Text>
         </Row>
       ))}
       <Text variant="caption" color="textSecondary">
-        {risk.agency} · issued {formatDayAndTime(Date.parse(risk.issued), now, timeZone)}
+        {risk.agency} · {preventLineBreaks(`issued ${issueTime}`)}
       </Text>
     </View>
   );
@@ -102,5 +104,6 @@ function RiskPeriodRow({ risk, timeZone }: { risk: RiskNotice; timeZone: string 
 
 const styles = StyleSheet.create({
   period: { gap: spacing.xs, paddingVertical: spacing.md },
+  subAreaName: { flex: 1, minWidth: '40%' },
   footer: { alignItems: 'flex-start', gap: spacing.sm, paddingHorizontal: spacing.xs },
 });

@@ -39,7 +39,9 @@ export function AboutScreen(): ReactNode {
       <ScreenHeader title="About" />
       <View style={styles.identity}>
         <SeaIllustration size={96} />
-        <Text variant="value">Seaward</Text>
+        <Text variant="value" style={styles.name}>
+          Seaward
+        </Text>
         <Text color="textSecondary">Version {Constants.expoConfig?.version}</Text>
       </View>
       <Banner
@@ -50,7 +52,9 @@ export function AboutScreen(): ReactNode {
       {Object.entries(SECTIONS).map(([title, entries]) => (
         <ListSection key={title} title={title}>
           {Object.entries(entries).map(([topic, explanation]) => (
-            <ListRow key={topic} title={topic} subtitle={explanation} />
+            <View key={topic} style={styles.entry}>
+              <ListRow title={topic} subtitle={explanation} />
+            </View>
           ))}
         </ListSection>
       ))}
@@ -60,4 +64,6 @@ export function AboutScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.sm },
+  name: { marginTop: spacing.sm },
+  entry: { paddingVertical: spacing.xs },
 });

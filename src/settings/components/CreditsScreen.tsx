@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ScreenHeader } from '@/navigation/HeaderTitle';
 import { CREDIT_GROUPS } from '@/settings/credits';
@@ -9,12 +10,13 @@ import { ListSection } from '@/ui/ListSection';
 import { openWebPage } from '@/ui/openWebPage';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
 
 export function CreditsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Data credits" />
-      <Text color="textSecondary">
+      <Text color="textSecondary" style={styles.introduction}>
         Seaward is built on public data. None of these sources endorses the app.
       </Text>
       {CREDIT_GROUPS.map(({ title, credits }) => (
@@ -34,3 +36,5 @@ export function CreditsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ introduction: { paddingHorizontal: spacing.xs } });

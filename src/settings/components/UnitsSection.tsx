@@ -25,8 +25,10 @@ export function UnitsSection(): ReactNode {
     units.lengthUnit === 'feet' ? 'mph and distances in miles' : 'km/h and distances in kilometers';
   return (
     <ListSection title="Units" footer={`Wind shows in ${speedAndDistance}.`}>
-      <Row isSpread style={styles.row}>
-        <Text variant="unit">Temperature</Text>
+      <Row style={styles.row}>
+        <Text variant="unit" style={styles.label}>
+          Temperature
+        </Text>
         <SegmentedControl
           label="Temperature unit"
           options={TEMPERATURE_OPTIONS}
@@ -34,8 +36,10 @@ export function UnitsSection(): ReactNode {
           onChange={(temperatureUnit) => updateUnits({ temperatureUnit })}
         />
       </Row>
-      <Row isSpread style={styles.row}>
-        <Text variant="unit">Height</Text>
+      <Row style={styles.row}>
+        <Text variant="unit" style={styles.label}>
+          Height
+        </Text>
         <SegmentedControl
           label="Height unit"
           options={LENGTH_OPTIONS}
@@ -47,4 +51,8 @@ export function UnitsSection(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  // A control that wraps under large text stays at the trailing edge.
+  row: { justifyContent: 'flex-end', paddingVertical: spacing.sm },
+  label: { flexGrow: 1 },
+});

@@ -43,7 +43,9 @@ function OceanTideCard({ beach }: { beach: Beach }): ReactNode {
     return (
       <Row style={styles.note}>
         <Icon symbol={icons.tide} size={18} />
-        <Text color="textSecondary">No tide station close enough</Text>
+        <Text color="textSecondary" style={styles.noteText}>
+          No tide station close enough
+        </Text>
       </Row>
     );
   }
@@ -106,5 +108,6 @@ function TideDetails({ beach, station, segments }: TideDetailsProps): ReactNode 
 
 const styles = StyleSheet.create({
   note: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  noteText: { flex: 1 },
   skeleton: { height: CONTENT_HEIGHT, justifyContent: 'space-between', paddingVertical: spacing.xs },
 });

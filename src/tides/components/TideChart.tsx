@@ -92,10 +92,11 @@ function TideScrubber({ beach, segments, layout, width, children }: TideScrubber
         >
           {children}
           <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
+            {/* The line starts at the curve, because the height labels lie above it. */}
             <Line
               x1={getX(time)}
               x2={getX(time)}
-              y1={0}
+              y1={state ? getY(state.heightFt) : 0}
               y2={PLOT_HEIGHT}
               stroke={colors.textSecondary}
               strokeDasharray="2 4"

@@ -11,7 +11,7 @@ import { Text } from '@/ui/Text';
 import { useColors } from '@/ui/theme';
 import { measureHeight } from '@/units/measurements';
 
-const HEIGHT_LABEL_OFFSET = 26;
+const HEIGHT_LABEL_OFFSET = 30;
 
 type TidePlotProps = { beach: Beach; layout: TideChartLayout; width: number };
 

@@ -5,6 +5,7 @@ import { useUnits } from '@/preferences/store';
 import { MeasuredValue } from '@/readings/MeasuredValue';
 import { Provenance } from '@/readings/Provenance';
 import { formatClockTime } from '@/time/localTime';
+import { preventLineBreaks } from '@/ui/preventLineBreaks';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 import { measureVisibility, type Report } from '@/visibility/reports';
@@ -16,7 +17,8 @@ type ReportItemProps = { report: Report; timeZone: string; isLatest: boolean };
 export function ReportItem({ report, timeZone, isLatest }: ReportItemProps): ReactNode {
   const units = useUnits();
   const author = report.isOwn ? `${report.firstName} (you)` : report.firstName;
-  const source = `${author} · ${formatClockTime(Date.parse(report.createdAt), timeZone)}`;
+  const clockTime = formatClockTime(Date.parse(report.createdAt), timeZone);
+  const source = `${author} · ${preventLineBreaks(clockTime)}`;
   return (
     <View style={styles.item}>
       <View style={styles.valueRow}>
