@@ -79,7 +79,7 @@ test.describe('a member', () => {
   test('gets the alert at the time chosen on the slider', async ({ page, server }) => {
     await enableAlert(page);
     const token = await readPushToken(page);
-    const box = (await page.getByRole('slider', { name: 'Time at the beach' }).boundingBox())!;
+    const box = (await page.getByRole('slider', { name: 'Alert time' }).boundingBox())!;
     const write = page.waitForResponse((response) => !!response.request().postData()?.includes('"07:00"'));
 
     await page.mouse.click(box.x + box.width / 2, box.y + box.height - 36, { delay: 100 });

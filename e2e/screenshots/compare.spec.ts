@@ -68,7 +68,7 @@ test('partly failed', async ({ page, server }) => {
 test('failed', async ({ page }) => {
   await page.route('**/beach-summaries?*', (route) => route.fulfill({ status: 500, json: {} }));
   await page.goto(TWO_BEACH_URL);
-  await expect(page.getByText('Couldn’t load these beaches')).toBeVisible();
+  await expect(page.getByText('Couldn’t load the comparison')).toBeVisible();
   await captureScreen(page, 'compare-failed');
 });
 

@@ -54,12 +54,13 @@ export function areAllUnknown(hours: readonly RatedHour[]): boolean {
 
 /** Why `hours` hold no window: the limit that excludes the most hours, and how many are unknown. */
 export function explainNoWindow(hours: readonly RatedHour[], hoursNoun = 'hours'): string {
-  if (areAllUnknown(hours)) return 'The forecast lacks values that your limits need.';
+  if (areAllUnknown(hours)) return 'The wave or wind forecast is missing.';
   const { name, hourCount } = findMostRestrictiveLimit(hours);
+  const quantifier = hourCount === hours.length ? 'all' : `${hourCount} of`;
   const unknownCount = hours.filter(({ fit }) => fit === 'unknown').length;
   return [
     hourCount > 0
-      ? `${LIMIT_SUBJECTS[name]} rules out the most ${hoursNoun}: ${hourCount} of ${hours.length}.`
+      ? `${LIMIT_SUBJECTS[name]} rules out ${quantifier} ${hours.length} ${hoursNoun}.`
       : `No two ${hoursNoun} in a row fit.`,
     unknownCount > 0 && `${unknownCount} ${unknownCount === 1 ? 'hour is' : 'hours are'} not known.`,
   ]

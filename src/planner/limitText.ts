@@ -8,6 +8,7 @@ import {
 } from '@/units/measurements';
 
 import type { NumericLimitKey } from './limitScales';
+import { replaceBreakingSpaces } from './words';
 
 const FORECAST_STEP_FT = 0.1;
 
@@ -47,7 +48,8 @@ function formatDirectionLimit({ avoidOnshore, avoidOffshore }: Limits): string |
 /** "Waves up to 3 ft, wind 12 mph (not onshore), gusts 18 mph". */
 export function formatLimits(limits: Limits, units: Units): string {
   const direction = formatDirectionLimit(limits);
-  const wave = formatLimit('maxWaveFt', limits.maxWaveFt, units);
-  const wind = formatSpeed(limits.maxWindMph, units) + (direction ? ` (${direction})` : '');
-  return `Waves up to ${wave}, wind ${wind}, gusts ${formatSpeed(limits.maxGustMph, units)}`;
+  const [wave, wind, gust] = (['maxWaveFt', 'maxWindMph', 'maxGustMph'] as const).map((key) =>
+    replaceBreakingSpaces(formatLimit(key, limits[key], units)),
+  );
+  return `Waves up to ${wave}, wind ${wind}${direction ? ` (${direction})` : ''}, gusts ${gust}`;
 }

@@ -11,3 +11,8 @@ export function capitalizeText(text: string): string {
 export function replaceBreakingSpaces(text: string): string {
   return text.replaceAll(' ', '\u00A0');
 }
+
+/** Keeps each time in `text` on one line with its period and zone: "3 PM HST". */
+export function replaceSpacesInTimes(text: string): string {
+  return text.replace(/\d+ [AP]M( [A-Z]\w+T\b)?/g, replaceBreakingSpaces);
+}

@@ -47,7 +47,7 @@ test('permission is requested only when an alert is switched on', async () => {
 test('a step of the slider moves the time by 15 minutes', async () => {
   const { account } = await renderWithAlert(SHEET_URL);
 
-  fireEvent(screen.getByLabelText('Time at the beach'), 'accessibilityAction', {
+  fireEvent(screen.getByLabelText('Alert time'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   await advanceTime();

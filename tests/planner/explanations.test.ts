@@ -32,7 +32,7 @@ describe('without a window', () => {
       createRatedHour(index, values),
     );
 
-    expect(explainNoWindow(hours)).toBe('Your gust limit rules out the most hours: 2 of 3.');
+    expect(explainNoWindow(hours)).toBe('Your gust limit rules out 2 of 3 hours.');
   });
 
   test('names no limit when only unknown hours separate the fit ones', () => {
@@ -40,6 +40,6 @@ describe('without a window', () => {
   });
 
   test('names no limit when every hour is unknown', () => {
-    expect(explainNoWindow(parseHours('???'))).toBe('The forecast lacks values that your limits need.');
+    expect(explainNoWindow(parseHours('???'))).toBe('The wave or wind forecast is missing.');
   });
 });

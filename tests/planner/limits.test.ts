@@ -65,6 +65,6 @@ test.each([
 
 test('the summary of the limits includes a direction limit', () => {
   expect(formatLimits({ ...DEFAULT_LIMITS, avoidOffshore: true }, IMPERIAL)).toBe(
-    'Waves up to 3 ft, wind 12 mph (not offshore), gusts 18 mph',
+    'Waves up to 3\u00A0ft, wind 12\u00A0mph (not offshore), gusts 18\u00A0mph',
   );
 });

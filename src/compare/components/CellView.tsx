@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: 3,
   },
-  range: { flexShrink: 1 },
+  range: { flexShrink: 1, paddingVertical: 2 },
   // Tabular digits would make "10:26 AM" wider than a narrow column.
   detail: { fontVariant: ['proportional-nums'] },
   narrowHeadline: { minHeight: 24 },

@@ -9,7 +9,7 @@ import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
-/** The beaches' names above their columns. Each opens its beach. */
+/** The beaches' names above their columns, one word per line if `isNarrow`. Each opens its beach. */
 export function ColumnHeaders({ beaches, isNarrow }: { beaches: Beach[]; isNarrow: boolean }): ReactNode {
   const wordGap = spacing.xs * useWindowDimensions().fontScale;
   return (
@@ -21,7 +21,7 @@ export function ColumnHeaders({ beaches, isNarrow }: { beaches: Beach[]; isNarro
           style={styles.header}
           onPress={() => router.push(`/beaches/${beach.id}`)}
         >
-          <View style={[styles.words, { columnGap: wordGap }]}>
+          <View style={!isNarrow && [styles.words, { columnGap: wordGap }]}>
             {listHeaderWords(beach.name).map((word, index) => (
               <Text
                 key={index}

@@ -54,7 +54,7 @@ export function Comparison({ beaches }: { beaches: Beach[] }): ReactNode {
       )}
       {hasFailed ? (
         <Screen>
-          <ScreenFailure subject={date === null ? 'these beaches' : 'these forecasts'} query={refresh} />
+          <ScreenFailure subject="the comparison" query={refresh} />
         </Screen>
       ) : (
         <Screen onRefresh={refresh.refetch}>

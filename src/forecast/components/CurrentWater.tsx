@@ -34,7 +34,7 @@ export function CurrentWater({ beach }: { beach: Beach }): ReactNode {
       <View>
         <SourceProvenance of={reading} layout="line" />
         <Text variant="caption" color="textSecondary">
-          No water temperature forecast is available here.
+          No water temperature forecast is available.
         </Text>
       </View>
     </Card>

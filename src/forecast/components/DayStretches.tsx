@@ -88,5 +88,5 @@ export function DayStretches({
 const styles = StyleSheet.create({
   explanation: { paddingVertical: spacing.md },
   nightRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: MIN_TARGET_SIZE },
-  nightLabel: { flex: 1 },
+  nightLabel: { flex: 1, paddingVertical: spacing.md },
 });

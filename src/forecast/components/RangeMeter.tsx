@@ -46,7 +46,7 @@ export function RangeMeter({ icon, measurement, range, scaleMaximum }: RangeMete
 
 const styles = StyleSheet.create({
   meter: { flexGrow: 1, minWidth: '46%', gap: 6 },
-  value: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  value: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 22 },
   track: { flexDirection: 'row', height: TRACK_HEIGHT, borderRadius: radius.pill },
   span: { width: TRACK_HEIGHT, borderRadius: radius.pill },
 });

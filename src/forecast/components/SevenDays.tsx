@@ -7,7 +7,8 @@ import { hasWaterForecast, summarizeDay } from '@/forecast/daySummary';
 import { useDisplayStates } from '@/notices/hooks/useDisplayStates';
 import { useNotices } from '@/notices/hooks/useNotices';
 import { getDefaultRiskLabel } from '@/notices/presentation';
-import { WarningLine } from '@/planner/components/WarningLine';
+import { Banner } from '@/ui/Banner';
+import { icons } from '@/ui/icons';
 
 import { CurrentWater } from './CurrentWater';
 import { DayCard } from './DayCard';
@@ -34,10 +35,9 @@ export function SevenDays({ beach, forecast, days, tidesQuery }: SevenDaysProps)
   return (
     <>
       {riskState !== 'current' && riskState !== 'loading' && (
-        <WarningLine
-          warnings={[
-            { tone: 'notice', label: `Couldn’t check the ${getDefaultRiskLabel(beach).toLowerCase()}` },
-          ]}
+        <Banner
+          icon={icons.warning}
+          title={`Couldn’t check the ${getDefaultRiskLabel(beach).toLowerCase()}`}
         />
       )}
       {!hasWaterForecast(forecast) && <CurrentWater beach={beach} />}

@@ -79,7 +79,7 @@ export function YourWeek({ beach, forecast, days, tides }: YourWeekProps): React
       ) : (
         <Card>
           <Text role="heading" variant="heading">
-            {areAllUnknown(hours) ? 'This week is not known' : 'No two-hour stretch this week'}
+            {areAllUnknown(hours) ? 'Can’t tell which hours fit' : 'No two-hour stretch this week'}
           </Text>
           <Text color="textSecondary">{explainNoWindow(hours)}</Text>
         </Card>

@@ -16,7 +16,7 @@ import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { MIN_TARGET_SIZE, spacing, useColors } from '@/ui/theme';
 
-const LABEL = 'Time at the beach';
+const LABEL = 'Alert time';
 const AXIS_LABELS = ['5 AM', '6 AM', '7 AM', '8 AM', '9 AM'];
 
 type AlertTimeSliderProps = { value: string; timeZone: string; onChange: (alertLocalTime: string) => void };

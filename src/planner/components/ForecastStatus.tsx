@@ -33,7 +33,7 @@ export function ForecastStatus({ query, namedSeries, timeZone }: ForecastStatusP
         <Banner
           icon={icons.clock}
           title="Stale forecast"
-          message={`It dates from ${formatAge(staleTime, now)}, so conditions may have changed.`}
+          message={`From ${formatAge(staleTime, now)}. Conditions may have changed.`}
         />
       )}
       {!isOffline && failedSubject !== '' && (

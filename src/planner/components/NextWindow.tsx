@@ -7,6 +7,7 @@ import { countKnownHours } from '@/planner/outlook';
 import type { RatedHour } from '@/planner/timeline';
 import { findNextWindow, isAfterDark } from '@/planner/windows';
 import { formatNoWindow, formatWindow } from '@/planner/windowText';
+import { replaceSpacesInTimes } from '@/planner/words';
 import { useNow } from '@/time/clock';
 import { getZoneSuffix } from '@/time/localTime';
 import { icons } from '@/ui/icons';
@@ -47,7 +48,7 @@ export function NextWindow({ hours, timeZone, context }: NextWindowProps): React
         />
       </View>
       <Text role="heading" variant={hasZoneSuffix ? 'subtitle' : 'value'}>
-        {formatWindow(window, now, timeZone)}
+        {replaceSpacesInTimes(formatWindow(window, now, timeZone))}
       </Text>
       <WarningLine warnings={context.listWarnings(window)} />
     </View>

@@ -1,11 +1,12 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { WindowWarning } from '@/notices/windowWarnings';
-import { getHighestTone } from '@/planner/warnings';
 import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
+import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
 
 type WarningLineProps = {
   warnings: readonly WindowWarning[];
@@ -13,29 +14,25 @@ type WarningLineProps = {
   subject?: string;
 };
 
-/** `warnings` as one run of text behind one icon. Renders nothing if there are none. */
+/** Each of `warnings` behind its own icon, in a row that wraps. Renders nothing if there are none. */
 export function WarningLine({ warnings, subject }: WarningLineProps): ReactNode {
   if (warnings.length === 0) return null;
-  const highestTone = getHighestTone(warnings);
   return (
-    <View style={styles.line}>
-      <Icon symbol={icons.warning} size={16} color={highestTone} />
-      <Text variant="captionStrong" color={highestTone} style={styles.text}>
-        {subject && `${subject}: `}
-        {warnings.map(({ label, tone }, index) => (
-          <Fragment key={label}>
-            {index > 0 && '. '}
-            <Text variant="captionStrong" color={tone}>
-              {label}
-            </Text>
-          </Fragment>
-        ))}
-      </Text>
-    </View>
+    <Row style={styles.line}>
+      {warnings.map(({ label, tone }) => (
+        <View key={label} style={styles.warning}>
+          <Icon symbol={icons.warning} size={16} color={tone} />
+          <Text variant="captionStrong" color={tone} style={styles.text}>
+            {subject ? `${subject}: ${label}` : label}
+          </Text>
+        </View>
+      ))}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  text: { flex: 1 },
+  line: { columnGap: spacing.md, rowGap: 2 },
+  warning: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  text: { flexShrink: 1 },
 });

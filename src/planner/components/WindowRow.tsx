@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { WindowWarning } from '@/notices/windowWarnings';
 import { formatSpeed, formatWaveAgainstLimit } from '@/planner/limitText';
 import { findWindowPeaks, type FitWindow } from '@/planner/windows';
+import { replaceBreakingSpaces, replaceSpacesInTimes } from '@/planner/words';
 import { useUserData } from '@/preferences/store';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
@@ -32,7 +33,7 @@ export function WindowRow({ title, note, window, warnings, onShare }: WindowRowP
     formatWaveAgainstLimit(waveHeightFt, limits.maxWaveFt, units),
     formatSpeed(windMph, units),
     note,
-  ];
+  ].filter((detail) => detail !== null);
   return (
     <Touchable
       testID="window-row"
@@ -42,9 +43,9 @@ export function WindowRow({ title, note, window, warnings, onShare }: WindowRowP
     >
       <Row isSpread style={styles.summary}>
         <Text variant="label" style={isStacked && styles.fullWidth}>
-          {title}
+          {replaceSpacesInTimes(title)}
         </Text>
-        <Text color="textSecondary">{details.filter(Boolean).join(' · ')}</Text>
+        <Text color="textSecondary">{details.map(replaceBreakingSpaces).join(' · ')}</Text>
       </Row>
       <WarningLine warnings={warnings} />
     </Touchable>

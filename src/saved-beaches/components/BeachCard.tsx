@@ -84,7 +84,9 @@ export function BeachCard({ beach, isDisabled }: { beach: Beach; isDisabled: boo
         <RowSources waterTemp={waterTemp} waveHeight={waveHeight} />
         {!summary && isLoading && <LoadingLines />}
         {!summary && !isLoading && isOffline && (
-          <Text color="textSecondary">Loads when you’re back online.</Text>
+          <Text color="textSecondary" style={styles.offlineNote}>
+            Loads when you’re back online.
+          </Text>
         )}
       </Touchable>
       {hasFailed && (
@@ -103,7 +105,8 @@ const styles = StyleSheet.create({
   // The values move to a line of their own when they would leave the name less than this share.
   names: { flexGrow: 1, flexBasis: '32%', gap: 2, paddingTop: 2 },
   longNames: { flexBasis: '100%' },
-  values: { alignItems: 'flex-start', columnGap: 14, maxWidth: '100%' },
+  values: { alignItems: 'flex-start', justifyContent: 'flex-end', columnGap: 14, maxWidth: '100%' },
   sourceSkeleton: { height: 18, justifyContent: 'center' },
+  offlineNote: { marginTop: spacing.sm },
   failure: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });

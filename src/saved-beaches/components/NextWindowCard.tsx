@@ -8,7 +8,7 @@ import { countKnownHours, createOutlook, type Outlook } from '@/planner/outlook'
 import { findStaleTime, listPlanningSeries } from '@/planner/sources';
 import { listWindowWarnings } from '@/planner/warnings';
 import { formatNoWindow, formatWindow, formatWindowPeaks } from '@/planner/windowText';
-import { replaceBreakingSpaces } from '@/planner/words';
+import { replaceBreakingSpaces, replaceSpacesInTimes } from '@/planner/words';
 import { useUserData } from '@/preferences/store';
 import { type BeachWindow, findEarliestDaylightWindow } from '@/saved-beaches/earliestWindow';
 import { type SummaryState, useIsCheckingNotices } from '@/summaries/hooks/useSummaries';
@@ -44,7 +44,7 @@ function SeaCard({ headline, detail, href, children }: SeaCardProps): ReactNode 
           {headline}
         </Text>
         <Text color="onArtwork">{detail}</Text>
-        {children}
+        <Row style={styles.badges}>{children}</Row>
       </Card>
     </Touchable>
   );
@@ -63,16 +63,14 @@ function WindowCard({
   const staleTime = findStaleTime(listPlanningSeries(summary), now);
   return (
     <SeaCard
-      headline={formatWindow(window, now, beach.timeZone)}
-      detail={`${beach.name} · ${peaks}`}
+      headline={replaceSpacesInTimes(formatWindow(window, now, beach.timeZone))}
+      detail={`${beach.name}\u00A0· ${peaks}`}
       href={`/beaches/${beach.id}/plan`}
     >
-      <Row style={styles.warnings}>
-        <WarningBadges warnings={warnings} />
-        {staleTime !== null && (
-          <Badge icon={icons.clock} tone="notice" label={`Stale forecast, ${formatAge(staleTime, now)}`} />
-        )}
-      </Row>
+      <WarningBadges warnings={warnings} />
+      {staleTime !== null && (
+        <Badge icon={icons.clock} tone="notice" label={`Stale forecast, ${formatAge(staleTime, now)}`} />
+      )}
     </SeaCard>
   );
 }
@@ -119,5 +117,5 @@ const styles = StyleSheet.create({
   card: { gap: 2, paddingBottom: SWELL_HEIGHT },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1, fontWeight: '500' },
-  warnings: { marginTop: spacing.xs },
+  badges: { marginTop: spacing.xs },
 });

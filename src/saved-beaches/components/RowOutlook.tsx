@@ -9,6 +9,7 @@ import { WarningLine } from '@/planner/components/WarningLine';
 import { useRatedHours } from '@/planner/hooks/useRatedHours';
 import { includesWarning } from '@/planner/warnings';
 import { findNextWindow } from '@/planner/windows';
+import { replaceSpacesInTimes } from '@/planner/words';
 import { describeMissingWindow, describeWindow, listRowWarnings } from '@/saved-beaches/rowText';
 import type { BeachSummary } from '@/summaries/summary';
 import { useNow } from '@/time/clock';
@@ -37,7 +38,7 @@ export function RowOutlook({ beach, summary, isCheckingNotices }: RowOutlookProp
         <Row isSpread style={styles.windowLine}>
           {window ? (
             <Text variant="label" color="accent">
-              {describeWindow(window, now, beach.timeZone)}
+              {replaceSpacesInTimes(describeWindow(window, now, beach.timeZone))}
             </Text>
           ) : (
             <Text color="textSecondary">{describeMissingWindow(hours)}</Text>

@@ -10,7 +10,7 @@ import { Text } from '@/ui/Text';
 
 type RowSourcesProps = { waterTemp: Reading | undefined; waveHeight: Reading | undefined };
 
-/** The kind and source of each value behind its icon. Values that have the same share one entry. */
+/** The kind and source of each value behind its icon. */
 export function RowSources({ waterTemp, waveHeight }: RowSourcesProps): ReactNode {
   const values = [
     { name: 'Water', icon: icons.thermometer, reading: waterTemp },
@@ -21,20 +21,19 @@ export function RowSources({ waterTemp, waveHeight }: RowSourcesProps): ReactNod
   if (values.length === 0) return null;
   return (
     <Row testID="row-sources" style={styles.sources}>
-      {[...new Set(values.map(({ origin }) => origin))].map((origin) => {
-        const owners = values.filter((value) => value.origin === origin);
-        const spokenText = `${owners.map(({ name }) => name).join(' and ')}: ${origin}`;
-        return (
-          <View key={origin} style={styles.entry}>
-            {owners.map(({ name, icon }) => (
-              <Icon key={name} symbol={icon} size={14} />
-            ))}
-            <Text variant="caption" color="textSecondary" accessibilityLabel={spokenText} style={styles.text}>
-              {origin}
-            </Text>
-          </View>
-        );
-      })}
+      {values.map(({ name, icon, origin }) => (
+        <View key={name} style={styles.entry}>
+          <Icon symbol={icon} size={14} />
+          <Text
+            variant="caption"
+            color="textSecondary"
+            accessibilityLabel={`${name}: ${origin}`}
+            style={styles.text}
+          >
+            {origin}
+          </Text>
+        </View>
+      ))}
     </Row>
   );
 }

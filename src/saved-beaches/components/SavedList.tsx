@@ -78,7 +78,7 @@ export function SavedList({ beachIds }: { beachIds: string[] }): ReactNode {
           {WAVE_LABEL}
         </Text>
         <Text variant="caption" color="textSecondary">
-          Each strip is the next 24 hours. Blue hours fit your limits; paler ones are after dark.
+          Each strip is the next 24 hours. Blue hours fit your limits; faded ones are after dark.
         </Text>
       </ReadingsFooter>
     </Screen>
