@@ -30,8 +30,8 @@ test('acceptance 10: a 30 ft report shows its first name and time, and is gone a
 
   await submitReport(page, '30');
 
-  await expect(getVisibilityCard(page)).toContainText(/30\sft.*Maya \(you\) · 3:4\d AM HST/);
-  await expect(getVisibilityCard(visitorDevice)).toContainText(/30\sft.*Maya · 3:4\d AM HST/);
+  await expect(getVisibilityCard(page)).toContainText(/30\sft.*Maya \(you\) · 3:4\d\sAM\sHST/);
+  await expect(getVisibilityCard(visitorDevice)).toContainText(/30\sft.*Maya · 3:4\d\sAM\sHST/);
 
   await setTime('2027-07-18T09:55:00Z');
   await openBeach(visitorDevice, WAIKIKI_BEACH_ID);
