@@ -196,6 +196,15 @@ describe('thunderstorms', () => {
 
     expect(getCard('Weather')).toHaveTextContent(/Not this hour/);
   });
+
+  test('a reading from an earlier hour says nothing about this one', async () => {
+    await openBeach();
+    mockServer.onGet(`/beaches/${JONES_BEACH_ID}/conditions`).networkError();
+
+    await advanceTime(20 * 60_000);
+
+    expect(getCard('Weather')).toHaveTextContent(/Not knownThunderstorms/);
+  });
 });
 
 describe('buoy', () => {

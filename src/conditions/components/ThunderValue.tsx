@@ -1,18 +1,22 @@
 import type { ReactNode } from 'react';
 
 import type { Beach } from '@/catalog/beaches';
-import { useForecast } from '@/conditions/queries';
+import { useConditions, useForecast } from '@/conditions/queries';
+import { getReadingValue } from '@/conditions/readings';
 import { listUpcomingHours } from '@/conditions/upcomingHours';
 import { MeasuredValue } from '@/readings/MeasuredValue';
 import { useNow } from '@/time/clock';
-import { formatClockTime } from '@/time/localTime';
+import { formatClockTime, getHourStart } from '@/time/localTime';
 import { Text } from '@/ui/Text';
 
 const LOOKAHEAD_HOUR_COUNT = 12;
 
-/** `thunder` covers only the hour of its reply, so the forecast adds the storms that follow. */
-export function ThunderValue({ beach, thunder }: { beach: Beach; thunder: number | null }): ReactNode {
+/** The thunder reading covers only the hour of its reply, so the forecast supplies the hours after that. */
+export function ThunderValue({ beach }: { beach: Beach }): ReactNode {
   const now = useNow();
+  const conditions = useConditions(beach.id);
+  const isReplyCurrent = conditions.dataUpdatedAt >= getHourStart(now);
+  const thunder = isReplyCurrent ? getReadingValue(conditions.data?.readings, 'thunder') : null;
   const hours = listUpcomingHours(useForecast(beach.id).data, now, LOOKAHEAD_HOUR_COUNT);
   const stormHour = hours.find((hour) => hour.thunder);
   const stormTime = thunder ? now : stormHour && Date.parse(stormHour.time);
@@ -24,6 +28,7 @@ export function ThunderValue({ beach, thunder }: { beach: Beach; thunder: number
       </Text>
     );
   }
-  if (thunder === null) return <MeasuredValue measurement={null} size="value" />;
+  if (thunder === null && hours[0]?.thunder !== false)
+    return <MeasuredValue measurement={null} size="value" />;
   return <Text variant="heading">Not this hour</Text>;
 }

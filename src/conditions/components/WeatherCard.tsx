@@ -38,7 +38,7 @@ export function WeatherCard({ beach }: { beach: Beach }): ReactNode {
               />
             </LabeledValue>
             <LabeledValue label="Thunderstorms">
-              <ThunderValue beach={beach} thunder={getReadingValue(readings, 'thunder')} />
+              <ThunderValue beach={beach} />
             </LabeledValue>
           </Row>
           <ReadingSources metrics={['air_temp', 'rain_chance', 'thunder']} subject={SUBJECT} query={query} />
