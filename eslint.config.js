@@ -20,13 +20,13 @@ module.exports = defineConfig([
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
+    settings: { 'import/internal-regex': '^@/' },
     rules: {
       'import/no-named-as-default-member': 'off',
       'import/order': [
         'error',
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },
@@ -46,5 +46,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

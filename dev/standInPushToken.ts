@@ -1,6 +1,7 @@
-import type { NotificationService } from '@/platform/notifications';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+
+import type { NotificationService } from '@/platform/notifications';
 
 const STORAGE_KEY = 'dev.pushToken';
 

@@ -5,9 +5,9 @@ import type { ConnectivityService, DialogService, SecureStoreService, Services }
 import { spacing } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 
-import { BrowserMapView } from '../map/BrowserMapView';
 import { BrowserTabNavigator } from './BrowserTabNavigator';
 import { createBrowserNotifications } from './notifications';
+import { BrowserMapView } from '../map/BrowserMapView';
 
 const connectivity: ConnectivityService = {
   subscribe(listener) {

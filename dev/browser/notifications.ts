@@ -1,6 +1,7 @@
+import axios from 'axios';
+
 import type { NotificationPermission, NotificationService } from '@/platform/notifications';
 import { showToast } from '@/ui/toast';
-import axios from 'axios';
 
 import { standInPushToken } from '../standInPushToken';
 

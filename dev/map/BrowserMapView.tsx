@@ -1,5 +1,3 @@
-import { type Camera, clampZoom, projectCoordinate, unprojectPoint } from '@/platform/map/camera';
-import type { MapViewProps } from '@/platform/map/types';
 import {
   type MouseEvent,
   type PointerEvent,
@@ -9,6 +7,9 @@ import {
   useState,
 } from 'react';
 import { useWindowDimensions } from 'react-native';
+
+import { type Camera, clampZoom, projectCoordinate, unprojectPoint } from '@/platform/map/camera';
+import type { MapViewProps } from '@/platform/map/types';
 
 import { BrowserMarkers } from './BrowserMarkers';
 import { BrowserTiles } from './BrowserTiles';

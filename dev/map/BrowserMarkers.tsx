@@ -1,3 +1,7 @@
+import { type ReactNode, useMemo } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import Supercluster from 'supercluster';
+
 import { convertCameraToRegion, type Coordinate, projectCoordinate, type Size } from '@/platform/map/camera';
 import { getClusterOptions } from '@/platform/map/clustering';
 import {
@@ -9,9 +13,6 @@ import {
 } from '@/platform/map/pinSymbols';
 import type { MapPin, MapViewProps } from '@/platform/map/types';
 import { Touchable } from '@/ui/Touchable';
-import { type ReactNode, useMemo } from 'react';
-import { View, type ViewStyle } from 'react-native';
-import Supercluster from 'supercluster';
 
 type BrowserMarkersProps = Pick<
   MapViewProps,

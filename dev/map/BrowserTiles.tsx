@@ -1,3 +1,5 @@
+import { type ReactNode, useEffect, useState } from 'react';
+
 import { type Camera, projectCoordinate, type Size, TILE_WIDTH } from '@/platform/map/camera';
 import {
   type ColorScheme,
@@ -7,7 +9,6 @@ import {
 } from '@/platform/map/tileArchive';
 import { TILE_LAYERS } from '@/platform/map/tileLayers';
 import { useIsDarkScheme } from '@/ui/theme';
-import { type ReactNode, useEffect, useState } from 'react';
 
 /** How many levels react-native-maps searches for the ancestor of a missing tile on Android. */
 const FALLBACK_LEVEL_COUNT = 3;
