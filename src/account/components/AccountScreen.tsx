@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { allowEmailLineBreaks } from '@/account/allowEmailLineBreaks';
 import { accountIcons } from '@/account/icons';
 import { useIsSessionLoaded, useMember } from '@/account/store';
 import { ScreenHeader } from '@/navigation/HeaderTitle';
@@ -35,7 +34,7 @@ export function AccountScreen({ syncStatusRow }: { syncStatusRow: ReactNode }): 
           </Text>
         )}
         <Text color="textSecondary" style={styles.centered}>
-          {allowEmailLineBreaks(member.email)}
+          {member.email}
         </Text>
       </View>
       <ListSection>

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { allowEmailLineBreaks } from '@/account/allowEmailLineBreaks';
 import { useIsSessionLoaded, useMember } from '@/account/store';
 import { Icon } from '@/ui/Icon';
 import { icons } from '@/ui/icons';
@@ -34,7 +33,7 @@ export function AccountSection({ syncStatusRow }: { syncStatusRow: ReactNode }):
         <Avatar firstName={member.firstName} size={52} />
         <View style={styles.names}>
           <Text variant="heading">{member.firstName ?? 'Your account'}</Text>
-          <Text color="textSecondary">{allowEmailLineBreaks(member.email)}</Text>
+          <Text color="textSecondary">{member.email}</Text>
         </View>
         <Icon symbol={icons.chevronRight} size={18} />
       </Touchable>

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 
-import { allowEmailLineBreaks } from '@/account/allowEmailLineBreaks';
 import { CODE_DIGIT_COUNT, codeSchema } from '@/account/fields';
 import { useSecondsUntil } from '@/account/hooks/useSecondsUntil';
 import { startSession } from '@/account/session';
@@ -52,7 +51,7 @@ export function CodeSheet({ codeRequest }: { codeRequest: CodeRequest }): ReactN
   }
 
   return (
-    <Sheet title="Check your email" subtitle={`Code sent to ${allowEmailLineBreaks(codeRequest.email)}`}>
+    <Sheet title="Check your email" subtitle={`Code sent to ${codeRequest.email}`}>
       <TextField
         label="Code"
         placeholder={'–'.repeat(CODE_DIGIT_COUNT)}
